@@ -1,0 +1,9 @@
+export const REPORT_REASONS = {
+  spam: 'Spam or a scam',
+  selling: 'Selling or swapping',
+  counterfeit: 'Promoting counterfeits',
+  harassment: 'Harassment or hate',
+  explicit: 'Sexual or violent content',
+  impersonation: 'Impersonation',
+  other: 'Something else',
+};
