@@ -1,0 +1,2 @@
+// Load balancers probe /health, outside the versioned API.
+export {default} from './routes.js';
