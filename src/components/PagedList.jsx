@@ -1,0 +1,99 @@
+import {FlashList} from '@shopify/flash-list';
+import {ActivityIndicator, StyleSheet} from 'react-native';
+
+import {useListItems} from '../hooks/useListItems';
+import {useRetryOnReconnect} from '../hooks/useRetryOnReconnect';
+import {colors, spacing} from '../theme';
+import ErrorState from './ErrorState';
+import PullToRefresh from './PullToRefresh';
+
+const PREFETCH_DISTANCE_SCREENS = 3;
+// New rows at the top should show, not hide above the scroll position.
+const POSITION_MAINTENANCE = {disabled: true};
+
+function getItemKey(item) {
+  return item.id ?? item;
+}
+
+function ListFooter({query, endOfList}) {
+  if (query.isError) {
+    const onRetry = query.hasNextPage ? query.fetchNextPage : query.refetch;
+    return <ErrorState error={query.error} onRetry={onRetry} />;
+  }
+  if (query.hasNextPage || query.isLoading) {
+    return (
+      <ActivityIndicator
+        aria-label="Loading more"
+        color={colors.primary}
+        style={styles.spinner}
+      />
+    );
+  }
+  return endOfList;
+}
+
+function ListPlaceholder({query, skeleton, emptyState}) {
+  if (query.isError) {
+    return <ErrorState error={query.error} onRetry={query.refetch} />;
+  }
+  return query.currentData && !query.hasNextPage ? emptyState : skeleton;
+}
+
+/**
+ * A list of a query's items, with loading, empty, error, refresh and next-page
+ * states. Other props go to FlashList.
+ * @param query The result of an infinite query, or of a query for `{items}`.
+ * @param items Replaces the query's own items.
+ */
+export default function PagedList({
+  query,
+  items,
+  skeleton,
+  emptyState,
+  endOfList = null,
+  ...listProps
+}) {
+  useRetryOnReconnect(query);
+  const queryItems = useListItems(query);
+  const data = items ?? queryItems ?? [];
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetching) {
+      query.fetchNextPage();
+    }
+  }
+
+  return (
+    <FlashList
+      data={data}
+      keyExtractor={getItemKey}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={PREFETCH_DISTANCE_SCREENS}
+      maintainVisibleContentPosition={POSITION_MAINTENANCE}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      refreshControl={
+        <PullToRefresh
+          onRefresh={() => query.refetch({refetchCachedPages: false}).unwrap()}
+        />
+      }
+      ListEmptyComponent={
+        <ListPlaceholder
+          query={query}
+          skeleton={skeleton}
+          emptyState={emptyState}
+        />
+      }
+      ListFooterComponent={
+        data.length > 0 ? (
+          <ListFooter query={query} endOfList={endOfList} />
+        ) : null
+      }
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  spinner: {padding: spacing.section},
+});

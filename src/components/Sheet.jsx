@@ -1,0 +1,137 @@
+import {useEffect} from 'react';
+import {
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
+import {useKeyboardState} from 'react-native-keyboard-controller';
+import {Modal, Portal} from 'react-native-paper';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {scheduleOnRN} from 'react-native-worklets';
+
+import {colors, radii, spacing} from '../theme';
+import IconButton from './IconButton';
+import Text from './Text';
+
+const SLIDE_TIMING = {duration: 300};
+const DISMISS_DISTANCE = 80;
+
+function SheetContent({title, onClose, footer, contentStyle, children}) {
+  const {height: windowHeight} = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(state =>
+    state.isVisible ? state.height : 0,
+  );
+  const offset = useSharedValue(windowHeight / 2);
+
+  useEffect(() => {
+    offset.set(withTiming(0, SLIDE_TIMING));
+  }, [offset]);
+
+  const dragGesture = usePanGesture({
+    onUpdate: event => {
+      'worklet';
+      offset.set(Math.max(0, event.translationY));
+    },
+    onDeactivate: event => {
+      'worklet';
+      if (event.translationY > DISMISS_DISTANCE) {
+        scheduleOnRN(onClose);
+      } else {
+        offset.set(withTiming(0, SLIDE_TIMING));
+      }
+    },
+  });
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{translateY: offset.get()}],
+  }));
+  const boundsStyle = {
+    maxHeight: windowHeight - insets.top - spacing.xl,
+    paddingBottom: Math.max(insets.bottom, keyboardHeight),
+  };
+
+  return (
+    <Animated.View
+      role="dialog"
+      aria-label={title}
+      style={[styles.sheet, boundsStyle, slideStyle]}>
+      <GestureDetector gesture={dragGesture}>
+        <View>
+          <View style={styles.handle} />
+          <View style={styles.header}>
+            <Text role="heading" variant="heading" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" label="Close" onPress={() => onClose()} />
+          </View>
+        </View>
+      </GestureDetector>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.content, contentStyle]}>
+        {children}
+      </ScrollView>
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </Animated.View>
+  );
+}
+
+/** A bottom sheet. Mount it to open it, and unmount it in `onClose`. */
+export default function Sheet(props) {
+  useEffect(() => Keyboard.dismiss(), []);
+  return (
+    <Portal>
+      <Modal
+        visible
+        onDismiss={() => props.onClose()}
+        overlayAccessibilityLabel="Dismiss"
+        style={styles.modal}>
+        <SheetContent {...props} />
+      </Modal>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: {justifyContent: 'flex-end', marginTop: 0, marginBottom: 0},
+  sheet: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.background,
+  },
+  handle: {
+    width: 40,
+    height: 5,
+    alignSelf: 'center',
+    marginTop: spacing.sm,
+    borderRadius: radii.round,
+    backgroundColor: colors.border,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.gutter,
+    paddingRight: 6,
+    paddingVertical: spacing.xs,
+  },
+  title: {flex: 1},
+  content: {
+    gap: spacing.gutter,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.gutter,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.md,
+  },
+});

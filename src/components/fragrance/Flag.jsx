@@ -1,0 +1,33 @@
+import {StyleSheet, View} from 'react-native';
+import Svg, {Polygon} from 'react-native-svg';
+
+import {colors, spacing} from '../../theme';
+import Text from '../Text';
+
+const HEIGHT = 22;
+
+/** A notched label on a tile's top left corner. `color` is a key of `colors`. */
+export default function Flag({label, color = 'primary'}) {
+  return (
+    <View style={styles.flag}>
+      <View style={[styles.body, {backgroundColor: colors[color]}]}>
+        <Text variant="eyebrow" color="textInverse" maxFontSizeMultiplier={1.3}>
+          {label}
+        </Text>
+      </View>
+      <Svg width={8} height={HEIGHT} aria-hidden>
+        <Polygon points="0,0 8,0 1,11 8,22 0,22" fill={colors[color]} />
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  flag: {position: 'absolute', top: spacing.sm, left: 0, flexDirection: 'row'},
+  body: {
+    height: HEIGHT,
+    justifyContent: 'center',
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.xs,
+  },
+});

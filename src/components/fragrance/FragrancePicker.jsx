@@ -1,0 +1,46 @@
+import {useSearchText} from '../../hooks/useSearchText';
+import FullScreenOverlay from '../FullScreenOverlay';
+import OfflineBanner from '../OfflineBanner';
+import SearchHeader from '../SearchHeader';
+import FragranceSearchResults from './FragranceSearchResults';
+
+// The text is state of this component, inside the portal: a portal passes props
+// on one render late, which makes a controlled input drop characters.
+function PickerContent({initialText, renderFooter, onPick, onClose}) {
+  const {text, setText, searchText} = useSearchText(initialText);
+
+  function handlePick(fragrance) {
+    onClose();
+    onPick(fragrance);
+  }
+
+  return (
+    <>
+      <SearchHeader
+        placeholder="Search by name or house"
+        text={text}
+        onChangeText={setText}
+        onBack={onClose}
+      />
+      <OfflineBanner />
+      <FragranceSearchResults
+        searchText={searchText}
+        onPress={handlePick}
+        footer={renderFooter?.(searchText)}
+      />
+    </>
+  );
+}
+
+/**
+ * The library search of the Composer, the Vault and the Dupe Finder. Mount it
+ * to open it. A choice calls `onClose`, then `onPick(fragrance)`.
+ * @param renderFooter `searchText => element`, shown under the results.
+ */
+export default function FragrancePicker(props) {
+  return (
+    <FullScreenOverlay label="Choose a fragrance" onClose={props.onClose}>
+      <PickerContent {...props} />
+    </FullScreenOverlay>
+  );
+}

@@ -1,0 +1,37 @@
+import {useListPopularFragrancesQuery} from '../../queries/explore';
+import {useSearchFragrancesQuery} from '../../queries/search';
+import EmptyState from '../EmptyState';
+import PagedList from '../PagedList';
+import RowSkeleton from '../skeleton/RowSkeleton';
+import FragranceRow from './FragranceRow';
+
+/**
+ * Lists matches for `searchText`, or popular fragrances while it is empty.
+ * @param footer Shown under the results, also when there are none.
+ */
+export default function FragranceSearchResults({searchText, onPress, footer}) {
+  const searchQuery = useSearchFragrancesQuery(searchText, {skip: !searchText});
+  const popularQuery = useListPopularFragrancesQuery(undefined, {
+    skip: Boolean(searchText),
+  });
+  return (
+    <PagedList
+      query={searchText ? searchQuery : popularQuery}
+      renderItem={({item}) => (
+        <FragranceRow fragrance={item} onPress={onPress} />
+      )}
+      skeleton={<RowSkeleton hasRoundImage={false} />}
+      endOfList={footer}
+      emptyState={
+        <>
+          <EmptyState
+            icon="magnify"
+            title="No fragrances found"
+            message="Try the house and one word of the name."
+          />
+          {footer}
+        </>
+      }
+    />
+  );
+}

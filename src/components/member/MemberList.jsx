@@ -1,0 +1,64 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+
+import {selectMember} from '../../store/entities/selectors';
+import {spacing} from '../../theme';
+import PagedList from '../PagedList';
+import RowSkeleton from '../skeleton/RowSkeleton';
+import FollowButton from './FollowButton';
+import MemberIdentity from './MemberIdentity';
+
+/** `children` is the row's button. */
+export function MemberRow({member, onPress, children}) {
+  return (
+    <View style={styles.row}>
+      <MemberIdentity member={member} onPress={onPress} />
+      {children}
+    </View>
+  );
+}
+
+const FollowableMemberRow = memo(({userId}) => {
+  const navigation = useNavigation();
+  const member = useSelector(state => selectMember(state, userId));
+  if (!member) {
+    return null;
+  }
+  return (
+    <MemberRow
+      member={member}
+      onPress={() =>
+        navigation.push('Member', {userId, handle: member.handle})
+      }>
+      <FollowButton member={member} style={styles.button} />
+    </MemberRow>
+  );
+});
+
+function renderMember({item: userId}) {
+  return <FollowableMemberRow userId={userId} />;
+}
+
+/** A `PagedList` of member ids. */
+export default function MemberList(props) {
+  return (
+    <PagedList
+      renderItem={renderMember}
+      skeleton={<RowSkeleton />}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: 10,
+  },
+  button: {minWidth: 92},
+});

@@ -1,0 +1,52 @@
+import {useSelector} from 'react-redux';
+
+import {useToggle} from '../../hooks/useToggle';
+import {selectUserId} from '../../store/session/slice';
+import ActionSheet from '../ActionSheet';
+import {usePostOverlay} from './PostOverlayContext';
+
+export default function PostMenuSheet({post, author, onOpenPost, onClose}) {
+  const openOverlay = usePostOverlay();
+  const follow = useToggle('follow', author.id);
+  const isOwnPost = useSelector(selectUserId) === author.id;
+
+  const openAction = onOpenPost && {
+    label: 'Open post',
+    icon: 'comment-text-outline',
+    onPress: onOpenPost,
+  };
+  const authorActions = [
+    {
+      label: 'Delete post',
+      icon: 'trash-can-outline',
+      isDestructive: true,
+      onPress: () => openOverlay('delete', {postId: post.id}),
+    },
+  ];
+  const readerActions = [
+    {
+      label: `${follow.isOn ? 'Unfollow' : 'Follow'} @${author.handle}`,
+      icon: follow.isOn ? 'account-minus-outline' : 'account-plus-outline',
+      onPress: follow.toggle,
+    },
+    {
+      label: 'Report post',
+      icon: 'flag-outline',
+      onPress: () => openOverlay('report', {target: {postId: post.id}}),
+    },
+    {
+      label: `Block @${author.handle}`,
+      icon: 'cancel',
+      isDestructive: true,
+      onPress: () => openOverlay('block', {member: author}),
+    },
+  ];
+
+  return (
+    <ActionSheet
+      title="Post options"
+      actions={[openAction, ...(isOwnPost ? authorActions : readerActions)]}
+      onClose={onClose}
+    />
+  );
+}

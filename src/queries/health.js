@@ -1,0 +1,5 @@
+import {sendRequest} from './client';
+
+export function checkHealth() {
+  return sendRequest({url: '/health'});
+}

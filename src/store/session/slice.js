@@ -1,0 +1,39 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+const sessionSlice = createSlice({
+  name: 'session',
+  initialState: {isRestoring: true, account: null},
+  reducers: {
+    /** Payload: `{token, user}`. The token stays out of the store. */
+    sessionStarted: (state, {payload}) => ({
+      isRestoring: false,
+      account: payload.user,
+    }),
+    /** Payload: `{keepsLocalData}`. Kept data loads at the member's next sign-in. */
+    sessionEnded: () => ({isRestoring: false, account: null}),
+    accountReceived(state, {payload: account}) {
+      if (state.account?.id === account.id) {
+        state.account = account;
+      }
+    },
+  },
+});
+
+export const {accountReceived, sessionEnded, sessionStarted} =
+  sessionSlice.actions;
+
+export const selectAccount = state => state.session.account;
+export const selectUserId = state => selectAccount(state)?.id;
+export const selectIsPro = state => selectAccount(state)?.pro.active ?? false;
+
+export function selectSessionStatus({session: {isRestoring, account}}) {
+  if (isRestoring) {
+    return 'restoring';
+  }
+  if (!account) {
+    return 'signedOut';
+  }
+  return account.handle ? 'signedIn' : 'needsProfile';
+}
+
+export default sessionSlice.reducer;
