@@ -1,0 +1,5 @@
+import ErrorBoundary from '../components/ErrorBoundary';
+
+export function renderScreenLayout({children}) {
+  return <ErrorBoundary>{children}</ErrorBoundary>;
+}

@@ -1,0 +1,9 @@
+import ComposerScreen from './ComposerScreen';
+
+export default [
+  {
+    name: 'Composer',
+    component: ComposerScreen,
+    options: {animation: 'slide_from_bottom'},
+  },
+];

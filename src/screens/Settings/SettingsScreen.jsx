@@ -1,0 +1,56 @@
+import {StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
+
+import ListRow from '../../components/ListRow';
+import Screen from '../../components/Screen';
+import {selectAccount} from '../../store/session/slice';
+import NotificationSettings from './NotificationSettings';
+import SettingsGroup from './SettingsGroup';
+import SignOutRow from './SignOutRow';
+
+const DOCUMENT_LINKS = [
+  {slug: 'policy', label: 'Community policy', icon: 'account-group-outline'},
+  {slug: 'terms', label: 'Terms of use', icon: 'file-document-outline'},
+  {slug: 'privacy', label: 'Privacy notice', icon: 'lock-outline'},
+  {slug: 'contact', label: 'Contact', icon: 'email-outline'},
+];
+
+export default function SettingsScreen({navigation}) {
+  const {isModerator} = useSelector(selectAccount);
+  return (
+    <Screen title="Settings" isScrollable contentStyle={styles.content}>
+      <NotificationSettings />
+      <SettingsGroup title="Community">
+        <ListRow
+          label="Blocked members"
+          icon="cancel"
+          onPress={() => navigation.navigate('BlockedMembers')}
+        />
+        {isModerator && (
+          <ListRow
+            label="Moderation"
+            icon="shield-check-outline"
+            onPress={() => navigation.navigate('Moderation')}
+          />
+        )}
+      </SettingsGroup>
+      <SettingsGroup title="About">
+        {DOCUMENT_LINKS.map(({slug, label, icon}) => (
+          <ListRow
+            key={slug}
+            label={label}
+            icon={icon}
+            onPress={() => navigation.navigate('Document', {slug})}
+          />
+        ))}
+      </SettingsGroup>
+      <SettingsGroup title="Account">
+        <SignOutRow />
+      </SettingsGroup>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {paddingHorizontal: 0},
+});

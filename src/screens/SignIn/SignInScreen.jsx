@@ -1,0 +1,71 @@
+import {normalizeEmail, validateEmail} from '@spritzfolk/rules/accounts';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import Button from '../../components/Button';
+import Screen from '../../components/Screen';
+import TextField from '../../components/TextField';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {requestSignInCode} from '../../queries/account';
+import WelcomeHero from './WelcomeHero';
+
+export default function SignInScreen({navigation}) {
+  const [emailText, setEmailText] = useState('');
+  const [errorMessage, setErrorMessage] = useState(null);
+
+  async function sendCode() {
+    const email = normalizeEmail(emailText);
+    const validationError = validateEmail(email);
+    setErrorMessage(validationError);
+    if (!validationError) {
+      await requestSignInCode(email);
+      navigation.navigate('SignInCode', {email});
+    }
+  }
+  const [handleSubmit, isSending] = useAsyncAction(sendCode, error =>
+    setErrorMessage(error.message),
+  );
+  const openDocument = slug => navigation.navigate('Document', {slug});
+
+  return (
+    <Screen header={false} isScrollable>
+      <WelcomeHero />
+      <TextField
+        label="E-mail"
+        hint="New or returning, we’ll send you a code. No password needed."
+        errorMessage={errorMessage}
+        value={emailText}
+        onChangeText={setEmailText}
+        onSubmitEditing={handleSubmit}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+      />
+      <Button
+        label="Send me a code"
+        isBusy={isSending}
+        onPress={handleSubmit}
+      />
+      <View style={styles.links}>
+        <Button
+          label="Terms"
+          variant="text"
+          isCompact
+          onPress={() => openDocument('terms')}
+        />
+        <Button
+          label="Privacy"
+          variant="text"
+          isCompact
+          onPress={() => openDocument('privacy')}
+        />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: {flexDirection: 'row', justifyContent: 'center', marginTop: 'auto'},
+});
