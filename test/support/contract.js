@@ -1,0 +1,23 @@
+import {after, before, describe} from 'node:test';
+
+import {startFakeApi} from '../fakeApi/start.js';
+import {startTestServer} from './server.js';
+
+const IMPLEMENTATIONS = {
+  'real server': startTestServer,
+  'fake API': startFakeApi,
+};
+
+/** Runs `defineTests(server)` once against the real server and once against the fake. */
+export function describeContract(name, defineTests) {
+  for (const [implementationName, startImplementation] of Object.entries(
+    IMPLEMENTATIONS,
+  )) {
+    describe(`${name} contract: ${implementationName}`, () => {
+      const server = {};
+      before(async () => Object.assign(server, await startImplementation()));
+      after(() => server.close());
+      defineTests(server);
+    });
+  }
+}
