@@ -2,11 +2,13 @@ import path from 'node:path';
 
 import {Type} from '@sinclair/typebox';
 import envSchema from 'env-schema';
+import parseAddresses from 'nodemailer/lib/addressparser/index.js';
 
 const Environment = Type.Object({
   DATABASE_URL: Type.String({pattern: '^postgres(ql)?://'}),
   SMTP_URL: Type.String({pattern: '^smtps?://'}),
   MAIL_FROM: Type.String({pattern: '@'}),
+  CONTACT_EMAIL: Type.Optional(Type.String({pattern: '^[^\\s<>]+@[^\\s<>]+$'})),
   MEDIA_DIR: Type.String({minLength: 1}),
   PUBLIC_URL: Type.String({pattern: '^https?://'}),
   HOST: Type.String({default: '127.0.0.1'}),
@@ -28,6 +30,7 @@ export function readSettings(variables) {
     databasePoolSize: env.DATABASE_POOL_SIZE,
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM,
+    contactEmail: env.CONTACT_EMAIL ?? parseAddresses(env.MAIL_FROM)[0].address,
     mediaDirectory: path.resolve(env.MEDIA_DIR),
     publicUrl: env.PUBLIC_URL.replace(/\/+$/, ''),
     host: env.HOST,
