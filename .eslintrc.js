@@ -30,6 +30,7 @@ module.exports = {
       files: ['dev/browser/**', 'test/e2e/**', 'bench/app/**'],
       env: {browser: true},
     },
+    {files: ['test/app/**'], env: {jest: true}},
     {files: ['src/**'], rules: {'react-native/no-color-literals': 'error'}},
     restrictImports(['index.js', 'App.jsx', 'src/**'], SERVER_MODULES),
     restrictImports(
