@@ -7,3 +7,9 @@ export const REPORT_REASONS = {
   impersonation: 'Impersonation',
   other: 'Something else',
 };
+
+/** The reasons for hiding a post or suspending a member, as the member reads them. */
+export const VIOLATIONS = {
+  ...REPORT_REASONS,
+  other: 'Breaking the community policy',
+};
