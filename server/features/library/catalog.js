@@ -1,8 +1,20 @@
 import {sql} from '../../core/database.js';
 import {NotFoundError} from '../../core/errors.js';
 
+/** Points each `alternativeTo` id that was merged at the entry that replaced it. */
+function redirectMergedOriginals(rows) {
+  const mergedIntoIds = new Map(rows.map(row => [row.id, row.mergedIntoId]));
+  const resolveId = id =>
+    mergedIntoIds.get(id) ? resolveId(mergedIntoIds.get(id)) : id;
+  return rows.map(row => ({
+    ...row,
+    alternativeTo: row.alternativeTo.map(resolveId).filter(id => id !== row.id),
+  }));
+}
+
 /** An immutable snapshot of the library. */
-export function createCatalog(rows) {
+export function createCatalog(storedRows) {
+  const rows = redirectMergedOriginals(storedRows);
   const rowsById = new Map(rows.map(row => [row.id, row]));
 
   /** Follows merges, and also finds retired entries. */

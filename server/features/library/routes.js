@@ -1,23 +1,14 @@
 import {TIERS} from '@spritzfolk/rules/fragrances';
-import {PAGE_SIZE} from '@spritzfolk/rules/posts';
 
 import {Enum, Page, Type} from '../../core/schemas.js';
-import {Fragrance, FragranceId} from './schemas.js';
-
-function listPopularFragrances(catalog, tier) {
-  return catalog.fragrances
-    .filter(
-      entry => entry.kind === 'fragrance' && (!tier || entry.tier === tier),
-    )
-    .sort((a, b) => b.popularity - a.popularity)
-    .slice(0, PAGE_SIZE);
-}
+import {listPopularFragrances} from './popular.js';
+import {Fragrance, FragranceParams} from './schemas.js';
 
 export default async function registerLibraryRoutes(app) {
   app.get('/fragrances/:id', {
     schema: {
       summary: 'Returns a fragrance',
-      params: Type.Object({id: FragranceId}),
+      params: FragranceParams,
       response: {200: Fragrance},
     },
     handler: ({scope, params}) => scope.catalog.getFragrance(params.id),

@@ -1,6 +1,7 @@
 import {Nullable, Type} from '../../core/schemas.js';
 
 export const FragranceId = Type.String({pattern: '^[a-z0-9-]{1,160}$'});
+export const FragranceParams = Type.Object({id: FragranceId});
 
 /** Enough to name a fragrance and draw its bottle. */
 export const FragranceSummary = Type.Object({

@@ -1,0 +1,34 @@
+const SYNONYM_GROUPS = [
+  ['men', 'mens', 'man', 'homme', 'him', 'uomo'],
+  ['women', 'womens', 'woman', 'femme', 'her', 'donna'],
+  ['for', 'pour'],
+  ['edc', 'cologne'],
+  ['1', 'one'],
+  ['2', 'two', 'ii'],
+  ['3', 'three', 'iii'],
+  ['5', 'five', 'fifth'],
+  ['9', 'nine'],
+  ['mr', 'mister'],
+  ['st', 'saint'],
+  ['oud', 'oudh', 'aoud'],
+  ['aqua', 'acqua', 'aqva'],
+  ['blue', 'bleu', 'blu'],
+];
+
+/** A name counts as typed in full without these tokens. */
+export const STOP_WORDS = new Set(
+  'al and by d de di du for l la le no of pour the'.split(' '),
+);
+
+/** Query tokens that a result need not have: "Aventus for men spray". */
+export const OPTIONAL_TOKENS = new Set([
+  ...STOP_WORDS,
+  ...listSynonyms('men'),
+  ...listSynonyms('women'),
+  ...'eau edc edt edp parfum extrait cologne perfume spray'.split(' '),
+]);
+
+/** The tokens that mean the same as `token`, which is among them if there are any. */
+export function listSynonyms(token) {
+  return SYNONYM_GROUPS.find(group => group.includes(token)) ?? [];
+}
