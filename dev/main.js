@@ -25,7 +25,8 @@ try {
 }
 
 const mailbox = await startMailbox();
-const {variables, plugins, ...standIns} = await createServerStandIns();
+const {variables, plugins, localStore, ...standIns} =
+  await createServerStandIns();
 const app = await startServer({
   settings: readSettings({
     MAIL_FROM: 'Spritzfolk <hello@example.com>',
@@ -42,6 +43,7 @@ const app = await startServer({
   ...standIns,
 });
 await seedSampleCommunity({url: apiUrl, db: app.db, mailbox});
+await localStore.subscribeProMembers(app);
 
 const viteServer = await createViteServer(
   createViteConfig({apiUrl, port: webPort}),

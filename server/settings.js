@@ -2,7 +2,9 @@ import path from 'node:path';
 
 import {Type} from '@sinclair/typebox';
 import envSchema from 'env-schema';
-import parseAddresses from 'nodemailer/lib/addressparser/index.js';
+import parseAddresses from 'nodemailer/lib/addressparser';
+
+import {PROVIDER_VARIABLES, readProviderSettings} from './providerSettings.js';
 
 const Environment = Type.Object({
   DATABASE_URL: Type.String({pattern: '^postgres(ql)?://'}),
@@ -20,6 +22,7 @@ const Environment = Type.Object({
     enum: ['debug', 'info', 'warn', 'error', 'silent'],
     default: 'info',
   }),
+  ...PROVIDER_VARIABLES,
 });
 
 /** Validates environment variables, and throws an error naming each bad one. */
@@ -38,5 +41,6 @@ export function readSettings(variables) {
     trustedProxies: env.TRUSTED_PROXIES,
     requestsPerMinute: env.REQUESTS_PER_MINUTE,
     logLevel: env.LOG_LEVEL,
+    ...readProviderSettings(env),
   };
 }

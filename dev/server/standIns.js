@@ -1,14 +1,20 @@
+import {createLocalStore} from './localStore.js';
 import {createPushRelay} from './pushRelay.js';
+import {createReceiptAuthority} from './receiptAuthority.js';
 
 /**
  * What development hands to the real server in place of outside services:
- * `startServer` options, and the environment `variables` that go with them.
+ * `startServer` options, the environment `variables` that go with them, and
+ * the `localStore` that signs receipts.
  */
 export async function createServerStandIns() {
   const pushRelay = createPushRelay();
+  const authority = await createReceiptAuthority();
+  const localStore = createLocalStore(authority);
   return {
-    variables: {},
+    variables: {APP_STORE_ROOT_CERTIFICATE: authority.rootCertificate},
     pushSender: pushRelay,
-    plugins: [pushRelay.registerRoutes],
+    plugins: [pushRelay.registerRoutes, localStore.registerRoutes],
+    localStore,
   };
 }

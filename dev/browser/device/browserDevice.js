@@ -1,5 +1,6 @@
 import {Image} from 'react-native';
 
+import {createLocalBilling} from '../../device/localBilling';
 import {createLocalPush} from '../../device/localPush';
 import {readSwitch, subscribeToSwitches} from '../switches';
 import {createBannerPresenter, showBanner} from './banners';
@@ -45,6 +46,6 @@ export const browserDevice = {
   playHaptic: () => {},
   subscribeToNetwork,
   appleSignIn: null,
-  billing: null,
+  billing: createLocalBilling({serverUrl}),
   push: createLocalPush({serverUrl, presenter: createBannerPresenter()}),
 };

@@ -1,0 +1,8 @@
+.subscription {
+  flex-wrap: wrap;
+}
+.subscription div {
+  display: flex;
+  gap: 4px;
+  width: 100%;
+}
