@@ -1,22 +1,26 @@
 import {REPORT_REASONS} from '@spritzfolk/rules/reports';
 
-import {useAsyncAction} from '../hooks/useAsyncAction';
 import {useToast} from '../hooks/useToast';
 import {createReport} from '../queries/reports';
-import ActionSheet from './ActionSheet';
+import ReasonSheet from './ReasonSheet';
 
 /** @param target `{postId}` or `{userId}`. */
 export default function ReportSheet({target, onClose}) {
   const showToast = useToast();
-  const [sendReport] = useAsyncAction(async reason => {
+
+  async function sendReport(reason) {
     await createReport({...target, reason});
     showToast('Thank you. Our moderators will take a look.');
-  });
-  const actions = Object.entries(REPORT_REASONS).map(([reason, label]) => ({
-    label,
-    onPress: () => sendReport(reason),
-  }));
+  }
+
   return (
-    <ActionSheet title="What’s wrong?" actions={actions} onClose={onClose} />
+    <ReasonSheet
+      title={target.postId ? 'Report this post' : 'Report this account'}
+      message="What’s wrong? The member isn’t told who reported them."
+      labelsByReason={REPORT_REASONS}
+      confirmLabel="Send report"
+      onConfirm={sendReport}
+      onClose={onClose}
+    />
   );
 }

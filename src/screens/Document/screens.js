@@ -1,1 +1,9 @@
-export default [];
+import DocumentScreen from './DocumentScreen';
+
+export default [
+  {
+    name: 'Document',
+    component: DocumentScreen,
+    sessionStatuses: ['signedOut', 'needsProfile', 'signedIn'],
+  },
+];

@@ -1,0 +1,141 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import ConfirmDialog from '../../../components/ConfirmDialog';
+import ListRow from '../../../components/ListRow';
+import Notice from '../../../components/Notice';
+import QueryBoundary from '../../../components/QueryBoundary';
+import Screen from '../../../components/Screen';
+import Section from '../../../components/Section';
+import RowSkeleton from '../../../components/skeleton/RowSkeleton';
+import SwitchRow from '../../../components/SwitchRow';
+import Text from '../../../components/Text';
+import {formatCount, formatDate, pluralize} from '../../../format';
+import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {
+  useGetModeratedMemberQuery,
+  useReinstateMemberMutation,
+  useSetOfficialFlagMutation,
+} from '../../../queries/moderation';
+import {spacing} from '../../../theme';
+import ModerationLog from '../ModerationLog';
+import ModeratedMemberRow from './ModeratedMemberRow';
+import SuspendSheet from './SuspendSheet';
+
+function OfficialFlagRow({member}) {
+  const [setOfficialFlag] = useSetOfficialFlagMutation();
+  const [handleChange, isPending] = useAsyncAction(isOfficial =>
+    setOfficialFlag({userId: member.id, isOfficial}).unwrap(),
+  );
+  return (
+    <SwitchRow
+      label="Official account"
+      description="Shows the badge on their profile and posts"
+      icon="check-decagram-outline"
+      value={member.isOfficial}
+      onValueChange={handleChange}
+      disabled={isPending}
+    />
+  );
+}
+
+function SuspensionRow({member}) {
+  const [reinstateMember] = useReinstateMemberMutation();
+  const [overlayName, setOverlayName] = useState(null);
+  const closeOverlay = () => setOverlayName(null);
+
+  return (
+    <>
+      {member.isSuspended ? (
+        <ListRow
+          label="Reinstate"
+          icon="account-check-outline"
+          onPress={() => setOverlayName('reinstate')}
+        />
+      ) : (
+        <ListRow
+          label="Suspend"
+          icon="account-cancel-outline"
+          isDestructive
+          onPress={() => setOverlayName('suspend')}
+        />
+      )}
+      {overlayName === 'suspend' && (
+        <SuspendSheet member={member} onClose={closeOverlay} />
+      )}
+      {overlayName === 'reinstate' && (
+        <ConfirmDialog
+          title={`Reinstate @${member.handle}?`}
+          message="They can sign in again, and their profile and posts come back. Hidden posts stay hidden."
+          confirmLabel="Reinstate member"
+          onConfirm={() => reinstateMember(member.id).unwrap()}
+          onClose={closeOverlay}
+        />
+      )}
+    </>
+  );
+}
+
+function MemberControls({member}) {
+  const navigation = useNavigation();
+  const {id: userId, handle, bio, followerCount, isSuspended} = member;
+  return (
+    <>
+      <ModeratedMemberRow member={member} />
+      <View style={styles.details}>
+        {bio !== '' && <Text>{bio}</Text>}
+        <Text variant="detail" color="textSecondary">
+          Joined {formatDate(member.createdAt)} · {formatCount(followerCount)}{' '}
+          {pluralize(followerCount, 'follower')}
+        </Text>
+        {isSuspended && (
+          <Notice
+            isError
+            icon="account-cancel-outline"
+            message="This member can’t sign in, and their profile and posts are hidden."
+          />
+        )}
+      </View>
+      {!isSuspended && (
+        <ListRow
+          label="View profile"
+          icon="account-outline"
+          onPress={() => navigation.push('Member', {userId, handle})}
+        />
+      )}
+      <OfficialFlagRow member={member} />
+      {(isSuspended || !member.isModerator) && (
+        <SuspensionRow member={member} />
+      )}
+      <Section title="History" hasGutter style={styles.history} />
+    </>
+  );
+}
+
+/** Params: `{userId}`. */
+export default function ModerateMemberScreen({route}) {
+  const {userId} = route.params;
+  const query = useGetModeratedMemberQuery(userId);
+  return (
+    <Screen title="Moderate account">
+      <QueryBoundary query={query} skeleton={<RowSkeleton count={3} />}>
+        {member => (
+          <ModerationLog
+            userId={userId}
+            header={<MemberControls member={member} />}
+          />
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.md,
+  },
+  history: {paddingTop: spacing.section, paddingBottom: spacing.xs},
+});
