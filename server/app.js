@@ -77,6 +77,10 @@ export async function buildApp({settings, pushSender = null, plugins = []}) {
   await limitRequestRate(app, settings.requestsPerMinute);
   app.addHook('onRequest', enforceAccess);
   app.addHook('onResponse', logResponse);
+  // Otherwise a request that finishes during shutdown keeps its socket open.
+  app.addHook('preClose', async () => {
+    app.server.keepAliveTimeout = 1;
+  });
   app.addHook('onClose', async () => {
     await app.jobs.stop();
     await db.close();

@@ -6,13 +6,16 @@ import getPort from 'get-port';
 
 import {createTemporaryDatabase} from '../../dev/server/databases.js';
 import {startMailbox} from '../../dev/server/mailbox.js';
+import {connectDatabase} from '../../server/core/database.js';
 
 /** A database, a mailbox, a media directory, and the variables that name them. */
 export async function createTestEnvironment() {
   const database = await createTemporaryDatabase();
   const mailbox = await startMailbox();
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'spritzfolk-'));
+  const db = connectDatabase({databaseUrl: database.url}, console);
   return {
+    db,
     mailbox,
     variables: {
       DATABASE_URL: database.url,
@@ -23,6 +26,7 @@ export async function createTestEnvironment() {
     },
     async close() {
       await mailbox.close();
+      await db.close();
       await database.drop();
       await rm(mediaDirectory, {recursive: true, force: true});
     },

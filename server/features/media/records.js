@@ -41,9 +41,9 @@ export function releaseMedia(db, mediaId) {
   );
 }
 
-export function releasePostMedia(db, postId) {
+export function releasePostMedia(db, postIds) {
   return db.execute(sql`
-    update media set owner_id = null where post_id = ${postId}
+    update media set owner_id = null where post_id = any(${postIds})
   `);
 }
 
