@@ -1,4 +1,5 @@
 import {DIMENSIONS} from './dimensions.js';
+import {findNoteAccord} from './notes.js';
 
 /** The fixed accord list, with each accord's weight on the dimensions. */
 const ACCORD_WEIGHTS = {
@@ -57,14 +58,26 @@ const ACCORD_WEIGHTS = {
 export const ACCORDS = Object.keys(ACCORD_WEIGHTS);
 
 const ACCORD_RANK_DECAY = 0.85;
+const NOTE_STRENGTH = 0.15;
 
-/** Sums the accords' weights, strongest first, and scales the maximum to 1. */
-export function deriveDimensions({accords}) {
+/**
+ * Derives the ten `dims` of a fragrance. The first accord has strength 1, and
+ * each later one 85% of the one before. Each recognised note adds 0.15 to the
+ * accord that it stands for. A dimension is the sum of strength × weight over
+ * these, scaled so that the strongest dimension is 1.
+ */
+export function deriveDimensions({accords, notes = []}) {
+  const contributions = [
+    ...accords.map((accord, rank) => [accord, ACCORD_RANK_DECAY ** rank]),
+    ...notes
+      .map(findNoteAccord)
+      .filter(Boolean)
+      .map(accord => [accord, NOTE_STRENGTH]),
+  ];
   const sums = DIMENSIONS.map(dimension =>
-    accords.reduce(
-      (sum, accord, rank) =>
-        sum +
-        (ACCORD_WEIGHTS[accord][dimension] ?? 0) * ACCORD_RANK_DECAY ** rank,
+    contributions.reduce(
+      (sum, [accord, strength]) =>
+        sum + strength * (ACCORD_WEIGHTS[accord][dimension] ?? 0),
       0,
     ),
   );
