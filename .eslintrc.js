@@ -13,6 +13,42 @@ function restrictImports(files, forbiddenPatterns) {
   };
 }
 
+// Browsers and Node.js have these, so only a phone would fail on them.
+const HERMES_RULES = {
+  'no-restricted-globals': [
+    'error',
+    'structuredClone',
+    'TextDecoder',
+    'AggregateError',
+    'Iterator',
+    'crypto',
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...[
+      'toSorted',
+      'formatToParts',
+      'groupBy',
+      'fromAsync',
+      'Segmenter',
+      'ListFormat',
+      'PluralRules',
+      'RelativeTimeFormat',
+      'DisplayNames',
+      'supportedValuesOf',
+    ].map(property => ({property, message: 'Hermes lacks it.'})),
+  ],
+  'no-restricted-syntax': [
+    'error',
+    {selector: 'Literal[regex.flags=/v/]', message: 'Hermes lacks the v flag.'},
+    {
+      selector:
+        'MemberExpression[property.name!="next"] > CallExpression.object[callee.property.name=/^(keys|values|entries|matchAll)$/][callee.object.name!="Object"]',
+      message: 'Hermes lacks iterator helpers. Spread into an array first.',
+    },
+  ],
+};
+
 module.exports = {
   root: true,
   extends: '@react-native',
@@ -31,6 +67,7 @@ module.exports = {
       env: {browser: true},
     },
     {files: ['test/app/**'], env: {jest: true}},
+    {files: ['src/**', 'rules/**'], rules: HERMES_RULES},
     {files: ['src/**'], rules: {'react-native/no-color-literals': 'error'}},
     restrictImports(['index.js', 'App.jsx', 'src/**'], SERVER_MODULES),
     restrictImports(

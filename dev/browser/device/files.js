@@ -39,4 +39,9 @@ async function shareTextFile({name, mimeType, text}) {
   Object.assign(document.createElement('a'), {href, download: name}).click();
 }
 
-export const files = {createUploadPart, pickSpreadsheet, shareTextFile};
+export const files = {
+  createUploadPart,
+  pickSpreadsheet,
+  shareTextFile,
+  deleteAssetsExcept: async () => {},
+};

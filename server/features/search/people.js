@@ -11,9 +11,11 @@ function buildContainsPattern(word) {
   return `%${word.replace(/[\\%_]/g, '\\$&')}%`;
 }
 
-/** Finds members whose handle or name contains every word of `query`. */
-export async function searchPeople(scope, query) {
-  const {db, viewer} = scope;
+/**
+ * Finds users whose handle or name contains every word of `query`.
+ * @param condition On `users u`.
+ */
+export async function findPeopleIds(db, query, condition) {
   const text = foldText(normalizeHandle(query));
   const words = text.split(/\s+/).sort((a, b) => b.length - a.length);
   const patterns = words.map(buildContainsPattern);
@@ -21,14 +23,16 @@ export async function searchPeople(scope, query) {
   const users = await db.queryRows(sql`
     select u.id from users u
     where u.search_text like ${patterns[0]} and u.search_text like all(${patterns})
-      and ${isMemberVisible(viewer, 'u.id')}
+      and ${condition}
     order by u.handle = ${text} desc,
       strpos(' ' || u.search_text, ${` ${text}`}) > 0 desc,
       u.follower_count desc, u.id
     limit ${inlineNumber(MAX_RESULTS)}
   `);
-  return fetchMembers(
-    scope,
-    users.map(user => user.id),
-  );
+  return users.map(user => user.id);
+}
+
+export async function searchPeople(scope, query) {
+  const condition = isMemberVisible(scope.viewer, 'u.id');
+  return fetchMembers(scope, await findPeopleIds(scope.db, query, condition));
 }

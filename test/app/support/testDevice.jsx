@@ -28,6 +28,7 @@ export function createTestDevice(serverUrl) {
     files: {
       createUploadPart: jest.fn(async ({name}) => new Blob([name])),
       pickSpreadsheet: jest.fn(async () => null),
+      deleteAssetsExcept: jest.fn(async () => {}),
       shareTextFile: jest.fn(async () => {}),
     },
     shareLink: jest.fn(async () => {}),
