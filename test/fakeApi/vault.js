@@ -1,1 +1,90 @@
-export function registerVaultRoutes() {}
+import {listWrittenRecords, mergeWrites} from '@spritzfolk/rules/vaultMerge';
+import {COLLECTIONS} from '@spritzfolk/rules/vaultWrites';
+
+import {createError} from './errors.js';
+
+export function createEmptyVault() {
+  return {
+    revision: 0,
+    appliedWriteIds: new Set(),
+    bottles: new Map(),
+    wears: new Map(),
+    privateFragrances: new Map(),
+  };
+}
+
+export function getVault(user) {
+  user.vault ??= createEmptyVault();
+  return user.vault;
+}
+
+function buildResponse(listRecords, library) {
+  const records = Object.fromEntries(
+    COLLECTIONS.map(collection => [
+      collection,
+      listRecords(collection).map(record => ({
+        ...record,
+        fieldTimestamps: undefined,
+      })),
+    ]),
+  );
+  const fragrances = library.filter(({id}) =>
+    records.bottles.some(bottle => bottle.fragranceId === id),
+  );
+  return {...records, fragrances, serverTime: Date.now()};
+}
+
+export function applyWrites(vault, writes, {isPro, library}) {
+  const rejections = mergeWrites(vault, writes, {
+    isPro,
+    serverTime: Date.now(),
+    resolveLibraryId: id => library.find(entry => entry.id === id)?.id,
+  });
+  const records = listWrittenRecords(vault, writes);
+  return {
+    ...buildResponse(collection => records[collection], library),
+    rejections,
+  };
+}
+
+export function listChanges(vault, sinceRevision, {library, pageSize = 500}) {
+  const revision = Math.min(vault.revision, sinceRevision + pageSize);
+  const listRecords = collection =>
+    [...vault[collection].values()].filter(
+      record => record.revision > sinceRevision && record.revision <= revision,
+    );
+  return {
+    ...buildResponse(listRecords, library),
+    revision,
+    hasMore: revision < vault.revision,
+    libraryVersion: 1,
+  };
+}
+
+export function registerVaultRoutes(app, state) {
+  app.post('/vault/writes', ({viewer, body}) =>
+    applyWrites(getVault(viewer), body.writes, {
+      isPro: viewer.pro.active,
+      library: state.fragrances,
+    }),
+  );
+
+  app.get('/vault/changes', ({viewer, query}) => ({
+    ...listChanges(getVault(viewer), Number(query.sinceRevision ?? 0), {
+      library: state.fragrances,
+    }),
+    libraryVersion: state.libraryVersion ?? 1,
+  }));
+
+  app.get('/vault/fragrances', () => ({
+    items: state.fragrances,
+    nextCursor: null,
+  }));
+
+  app.get('/vault/value-history', ({viewer}) => {
+    if (!viewer.pro.active) {
+      throw createError(403, 'pro_required', 'This is part of Spritzfolk Pro.');
+    }
+    return {items: state.valueSnapshots ?? [], nextCursor: null};
+  });
+}

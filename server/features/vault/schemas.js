@@ -1,0 +1,93 @@
+import {
+  COLLECTIONS,
+  MAX_WRITES_PER_REQUEST,
+  RECORD_ID_PATTERN,
+} from '@spritzfolk/rules/vaultWrites';
+
+import {Enum, Nullable, Timestamp, Type} from '../../core/schemas.js';
+import {Fragrance} from '../library/schemas.js';
+
+const RecordId = Type.String({pattern: RECORD_ID_PATTERN.source});
+
+// `validateWrite` checks `fields`, so that a bad value fails only its own write.
+const Write = Type.Object({
+  id: RecordId,
+  collection: Enum(COLLECTIONS),
+  recordId: RecordId,
+  fields: Type.Object({}, {additionalProperties: true, maxProperties: 30}),
+  updatedAt: Type.Integer({minimum: 0}),
+});
+
+export const WriteBatch = Type.Object({
+  writes: Type.Array(Write, {maxItems: MAX_WRITES_PER_REQUEST}),
+});
+
+const Bottle = Type.Object({
+  id: RecordId,
+  fragranceId: Type.String(),
+  format: Type.String(),
+  status: Type.String(),
+  sizeMl: Type.Number(),
+  fillPct: Type.Integer(),
+  purchasePrice: Nullable(Type.Number()),
+  currency: Type.String(),
+  isFavorite: Type.Boolean(),
+  notes: Type.String(),
+  isDeleted: Type.Boolean(),
+  createdAt: Timestamp,
+  updatedAt: Timestamp,
+  revision: Type.Integer(),
+});
+
+const Wear = Type.Object({
+  id: RecordId,
+  bottleId: RecordId,
+  date: Type.String(),
+  note: Type.String(),
+  isDeleted: Type.Boolean(),
+  revision: Type.Integer(),
+});
+
+const PrivateFragrance = Type.Object({
+  id: RecordId,
+  name: Type.String(),
+  house: Type.String(),
+  concentration: Nullable(Type.String()),
+  kind: Type.String(),
+  retailPricePerMl: Nullable(Type.Number()),
+  accords: Type.Array(Type.String()),
+  isSuggested: Type.Boolean(),
+  mergedIntoId: Nullable(Type.String()),
+  revision: Type.Integer(),
+});
+
+const Records = Type.Object({
+  bottles: Type.Array(Bottle),
+  wears: Type.Array(Wear),
+  privateFragrances: Type.Array(PrivateFragrance),
+  fragrances: Type.Array(Fragrance),
+  serverTime: Type.Integer(),
+});
+
+export const WriteResult = Type.Object({
+  ...Records.properties,
+  rejections: Type.Array(
+    Type.Object({
+      writeId: RecordId,
+      code: Type.String(),
+      message: Type.String(),
+    }),
+  ),
+});
+
+export const ChangePage = Type.Object({
+  ...Records.properties,
+  revision: Type.Integer(),
+  hasMore: Type.Boolean(),
+  libraryVersion: Type.Integer(),
+});
+
+export const ValueSnapshot = Type.Object({
+  date: Type.String(),
+  totalValue: Type.Number(),
+});
