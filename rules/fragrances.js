@@ -1,14 +1,16 @@
 export const TIERS = ['designer', 'niche', 'luxury', 'clone'];
 export const KINDS = ['fragrance', 'home', 'candle'];
-export const CONCENTRATIONS = [
-  'EDC',
-  'EDT',
-  'EDP',
-  'Parfum',
-  'Extrait',
-  'Oil',
-  'Mist',
-];
+
+const CONCENTRATION_LABELS = {
+  EDC: 'Eau de Cologne',
+  EDT: 'Eau de Toilette',
+  EDP: 'Eau de Parfum',
+  Parfum: 'Parfum',
+  Extrait: 'Extrait de Parfum',
+  Oil: 'Perfume oil',
+  Mist: 'Fragrance mist',
+};
+export const CONCENTRATIONS = Object.keys(CONCENTRATION_LABELS);
 
 const KIND_LABELS = {home: 'Home scent', candle: 'Candle'};
 
@@ -16,4 +18,9 @@ const KIND_LABELS = {home: 'Home scent', candle: 'Candle'};
 export function formatFragranceName({name, concentration, kind}) {
   const variant = concentration ?? KIND_LABELS[kind];
   return variant && !name.includes(variant) ? `${name} ${variant}` : name;
+}
+
+/** The concentration or kind in full: "Eau de Parfum", "Candle". Null if unknown. */
+export function describeVariant({concentration, kind}) {
+  return CONCENTRATION_LABELS[concentration] ?? KIND_LABELS[kind] ?? null;
 }

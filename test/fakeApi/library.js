@@ -1,3 +1,8 @@
+import {
+  findDupes,
+  findResemblances,
+  limitDupesToPlan,
+} from '@spritzfolk/rules/dupes';
 import {FEATURED_TAGS, normalizeTag} from '@spritzfolk/rules/tags';
 import {foldText} from '@spritzfolk/rules/text';
 
@@ -29,8 +34,15 @@ const SEARCH_FUNCTIONS = {
 };
 
 export function registerLibraryRoutes(app, state) {
-  app.get('/fragrances/:id', ({params}) =>
-    getById(state.fragrances, params.id, 'fragrance'),
+  const getFragrance = ({id}) => getById(state.fragrances, id, 'fragrance');
+
+  app.get('/fragrances/:id', ({params}) => getFragrance(params));
+  app.get('/fragrances/:id/dupes', ({params, viewer}) => {
+    const dupes = findDupes(getFragrance(params), state.fragrances);
+    return {...limitDupesToPlan(dupes, viewer.pro.active), nextCursor: null};
+  });
+  app.get('/fragrances/:id/resemblances', ({params, viewer}) =>
+    findResemblances(getFragrance(params), state.fragrances, viewer.pro.active),
   );
   registerList(app, '/popular-fragrances', ({query}) =>
     state.fragrances.filter(({tier}) => !query.tier || tier === query.tier),

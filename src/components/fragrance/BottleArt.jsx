@@ -6,6 +6,7 @@ import {bottleColors, dimensionColors} from '../../theme';
 import {getBottleShape, pickForHouse} from './bottleShapes';
 
 const JUICE_SCALE = 0.87;
+export const BACKDROP_OPACITY = 0.1;
 
 /** The colours of the two strongest dimensions. A private fragrance may have none. */
 export function getJuiceColors(dims) {
@@ -40,7 +41,12 @@ function BottleArt({
         </LinearGradient>
       </Defs>
       {hasBackdrop && (
-        <Rect width={100} height={100} fill={baseColor} opacity={0.1} />
+        <Rect
+          width={100}
+          height={100}
+          fill={baseColor}
+          opacity={BACKDROP_OPACITY}
+        />
       )}
       <Path
         d={glass}

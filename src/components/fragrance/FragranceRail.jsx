@@ -1,15 +1,15 @@
-import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 
-import {capitalize} from '../../format';
 import Rail from '../Rail';
 import Text from '../Text';
+import {formatScentList} from './captions';
 import FragranceCard from './FragranceCard';
+import {useOpenFragrance} from './useOpenFragrance';
 
 export const RAIL_CARD_WIDTH = 184;
 
 function describeMainAccords(fragrance) {
-  return capitalize(fragrance.accords.slice(0, 3).join(', '));
+  return formatScentList(fragrance.accords.slice(0, 3));
 }
 
 /** By default a card opens the fragrance's page and lists its main accords. */
@@ -18,9 +18,7 @@ export default function FragranceRail({
   getCaption = describeMainAccords,
   onPress,
 }) {
-  const navigation = useNavigation();
-  const openFragrance = ({id}) =>
-    navigation.push('Fragrance', {fragranceId: id});
+  const openFragrance = useOpenFragrance();
   return (
     <Rail
       data={fragrances}
