@@ -11,7 +11,9 @@ export const {useGetPlansQuery, useGetSubscriptionQuery} = api.injectEndpoints({
     getPlans: build.query({
       queryFn: billing =>
         billing.getPlans().then(
-          plans => ({data: plans}),
+          plans => ({
+            data: Object.fromEntries(plans.map(plan => [plan.id, plan])),
+          }),
           ({message}) => ({error: {message}}),
         ),
     }),

@@ -44,6 +44,7 @@ export function purgeAccount(db, userId) {
     await deleteCausedNotifications(transaction, userId);
     await transaction.execute(sql`delete from users where id = ${userId}`);
     await enqueueJob(transaction, 'sweep_media');
+    await enqueueJob(transaction, 'recompute_trends');
   });
 }
 

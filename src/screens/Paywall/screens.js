@@ -1,1 +1,10 @@
-export default [];
+import PaywallScreen from './PaywallScreen';
+
+export default [
+  {
+    name: 'Paywall',
+    component: PaywallScreen,
+    path: 'pro',
+    options: {animation: 'slide_from_bottom'},
+  },
+];

@@ -5,6 +5,7 @@ import ListRow from '../../components/ListRow';
 import Screen from '../../components/Screen';
 import {selectAccount} from '../../store/session/slice';
 import NotificationSettings from './NotificationSettings';
+import ProSettings from './ProSettings';
 import SettingsGroup from './SettingsGroup';
 import SignOutRow from './SignOutRow';
 
@@ -19,6 +20,7 @@ export default function SettingsScreen({navigation}) {
   const {isModerator} = useSelector(selectAccount);
   return (
     <Screen title="Settings" isScrollable contentStyle={styles.content}>
+      <ProSettings />
       <NotificationSettings />
       <SettingsGroup title="Community">
         <ListRow
@@ -46,6 +48,12 @@ export default function SettingsScreen({navigation}) {
       </SettingsGroup>
       <SettingsGroup title="Account">
         <SignOutRow />
+        <ListRow
+          label="Delete account"
+          icon="delete-outline"
+          isDestructive
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
       </SettingsGroup>
     </Screen>
   );

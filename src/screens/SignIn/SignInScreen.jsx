@@ -1,12 +1,13 @@
 import {normalizeEmail, validateEmail} from '@spritzfolk/rules/accounts';
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
 
 import Button from '../../components/Button';
+import LegalLinks from '../../components/LegalLinks';
 import Screen from '../../components/Screen';
 import TextField from '../../components/TextField';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {requestSignInCode} from '../../queries/account';
+import AppleSignInButton from './AppleSignInButton';
 import WelcomeHero from './WelcomeHero';
 
 export default function SignInScreen({navigation}) {
@@ -25,7 +26,6 @@ export default function SignInScreen({navigation}) {
   const [handleSubmit, isSending] = useAsyncAction(sendCode, error =>
     setErrorMessage(error.message),
   );
-  const openDocument = slug => navigation.navigate('Document', {slug});
 
   return (
     <Screen header={false} isScrollable>
@@ -48,24 +48,8 @@ export default function SignInScreen({navigation}) {
         isBusy={isSending}
         onPress={handleSubmit}
       />
-      <View style={styles.links}>
-        <Button
-          label="Terms"
-          variant="text"
-          isCompact
-          onPress={() => openDocument('terms')}
-        />
-        <Button
-          label="Privacy"
-          variant="text"
-          isCompact
-          onPress={() => openDocument('privacy')}
-        />
-      </View>
+      <AppleSignInButton />
+      <LegalLinks />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  links: {flexDirection: 'row', justifyContent: 'center', marginTop: 'auto'},
-});

@@ -10,7 +10,7 @@ async function redeemReceipt(dispatch, receipt) {
   } catch (error) {
     throw isRetryable(error)
       ? new Error(
-          'Your purchase is safe, but we couldn’t confirm it yet. Try Restore purchase in a moment.',
+          'Your purchase is safe, but we couldn’t confirm it yet. Tap Restore in a moment.',
         )
       : error;
   }

@@ -1,0 +1,5 @@
+import {sendRequest} from './client';
+
+export function requestAccountDeletion() {
+  return sendRequest({method: 'DELETE', url: '/me'});
+}

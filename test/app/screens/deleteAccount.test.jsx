@@ -1,0 +1,66 @@
+import {screen, waitFor} from '@testing-library/react-native';
+
+import {getMemberKey, storage, writeJson} from '../../../src/store/storage';
+import {createError} from '../../fakeApi/errors';
+import {fakeApi, renderApp, tapButton} from '../support/renderApp';
+
+async function openDeleteAccount(memberFields) {
+  const member = await fakeApi.createMember(memberFields);
+  await writeJson(getMemberKey(member.id, 'example'), 'private text');
+  await renderApp(member, 'settings');
+  await tapButton('Delete account');
+}
+
+async function confirmDeletion() {
+  await tapButton('Delete my account');
+  await tapButton('Delete for good');
+}
+
+function refuseDeletion(error) {
+  fakeApi.intercept(requestLine => {
+    if (requestLine === 'DELETE /me') {
+      throw error;
+    }
+  });
+}
+
+function expectEmptyStorage() {
+  return waitFor(async () => expect(await storage.getAllKeys()).toEqual([]));
+}
+
+test('deletion is confirmed on the sign-in screen', async () => {
+  await openDeleteAccount();
+  await confirmDeletion();
+  expect(
+    await screen.findByText('Your account has been deleted.'),
+  ).toBeOnTheScreen();
+  expect(await screen.findByText('Send me a code')).toBeOnTheScreen();
+});
+
+test('deletion clears the phone’s storage', async () => {
+  await openDeleteAccount();
+  await confirmDeletion();
+  await expectEmptyStorage();
+});
+
+test('storage is also cleared when a 401 ends the session first', async () => {
+  await openDeleteAccount();
+  refuseDeletion(createError(401, 'unauthorized', 'Sign in to continue.'));
+  await confirmDeletion();
+  await expectEmptyStorage();
+});
+
+test('a failed deletion shows the error and can be tried again', async () => {
+  await openDeleteAccount();
+  refuseDeletion(createError(503, 'unavailable', 'Try again soon.'));
+  await confirmDeletion();
+  expect(await screen.findByText('Try again soon.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Delete for good'})).toBeEnabled();
+});
+
+test('a subscriber is warned to cancel in the store', async () => {
+  await openDeleteAccount({isPro: true});
+  expect(
+    await screen.findByText(/doesn’t cancel your Pro subscription/),
+  ).toBeOnTheScreen();
+});

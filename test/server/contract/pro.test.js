@@ -1,0 +1,94 @@
+import assert from 'node:assert/strict';
+import {after, before, describe, test} from 'node:test';
+
+import {createReceiptAuthority} from '../../../dev/server/receiptAuthority.js';
+import {createTransaction} from '../../../dev/server/storeEvents.js';
+import {startFakeApi} from '../../fakeApi/start.js';
+import {startFakeApple} from '../../support/fakeApple.js';
+import {startTestServer} from '../../support/server.js';
+
+const authority = await createReceiptAuthority();
+const apple = await startFakeApple();
+after(() => apple.close());
+
+const variables = {
+  ...apple.variables,
+  APP_STORE_ROOT_CERTIFICATE: authority.rootCertificate,
+};
+
+async function createReceipt(transaction = createTransaction('monthly')) {
+  return {
+    store: 'appStore',
+    token: await authority.signTransaction(transaction),
+  };
+}
+
+for (const startServer of [startTestServer, startFakeApi]) {
+  describe(`pro contract: ${startServer.name}`, () => {
+    let server;
+    before(async () => {
+      server = await startServer({variables});
+    });
+    after(() => server.close());
+
+    test('a receipt answers with the account', async () => {
+      const member = await server.createMember();
+      const transaction = createTransaction('yearly', 7);
+      const account = await member.post(
+        '/me/receipts',
+        await createReceipt(transaction),
+      );
+      assert.deepEqual(account, {
+        ...(await member.get('/me')),
+        pro: {
+          active: true,
+          plan: 'yearly',
+          expiresAt: new Date(transaction.expiresDate).toISOString(),
+          inTrial: true,
+        },
+      });
+    });
+
+    test('the subscription names its store', async () => {
+      const member = await server.createMember();
+      await member.post('/me/receipts', await createReceipt());
+      assert.deepEqual(await member.get('/me/subscription'), {
+        store: 'appStore',
+        willRenew: null,
+        isInGracePeriod: false,
+      });
+    });
+
+    test('another member’s receipt answers 409', async () => {
+      const owner = await server.createMember();
+      const other = await server.createMember();
+      const receipt = await createReceipt();
+      await owner.post('/me/receipts', receipt);
+      await assert.rejects(other.post('/me/receipts', receipt), {
+        status: 409,
+        message: /belongs to another Spritzfolk account/,
+      });
+    });
+
+    test('Apple sign-in prefills the name of a new account', async () => {
+      const credential = await apple.createCredential({
+        email: 'apple@example.com',
+        email_verified: true,
+      });
+      const {user} = await server.guest.post('/auth/apple', {
+        ...credential,
+        fullName: 'Amber Collector',
+      });
+      assert.deepEqual(
+        [user.handle, user.displayName],
+        [null, 'Amber Collector'],
+      );
+    });
+
+    test('a request after deletion answers 401', async () => {
+      const member = await server.createMember();
+      await member.delete('/me');
+      await assert.rejects(member.get('/me'), {status: 401});
+    });
+  });
+}
