@@ -11,6 +11,7 @@ import {runRootSaga} from './rootSaga';
 import session, {sessionEnded} from './session/slice';
 import toast from './toast/slice';
 import toggles from './toggles/slice';
+import vault from './vault/slice';
 
 const combinedReducer = combineReducers({
   [api.reducerPath]: api.reducer,
@@ -21,6 +22,7 @@ const combinedReducer = combineReducers({
   session,
   toast,
   toggles,
+  vault,
 });
 
 // Nothing of one member's state may reach the next.

@@ -1,5 +1,6 @@
 import {deleteSession, updateAccount} from '../../queries/account';
 import {entitiesReceived} from '../../queries/api';
+import {selectUnsyncedCount, selectVault} from '../vault/selectors';
 import {accountReceived, sessionEnded} from './slice';
 
 export function saveAccountChanges(changes) {
@@ -10,10 +11,14 @@ export function saveAccountChanges(changes) {
   };
 }
 
+/** Unsynced Vault writes stay on the phone until the member signs in again. */
 export function signOut() {
-  return async dispatch => {
+  return async (dispatch, getState) => {
+    const mayHaveUnsyncedWrites =
+      selectUnsyncedCount(getState()) > 0 ||
+      selectVault(getState()).storageStatus !== 'restored';
     // Signing out of this phone must also work when the server cannot be told.
     await Promise.allSettled([deleteSession()]);
-    dispatch(sessionEnded({keepsLocalData: false}));
+    dispatch(sessionEnded({keepsLocalData: mayHaveUnsyncedWrites}));
   };
 }
