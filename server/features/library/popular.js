@@ -17,22 +17,20 @@ function countPairs(fragrances) {
   return pairCounts;
 }
 
-/** Of two equally popular fragrances, the more imitated one is better known. */
-const rankWearables = memoizePerCatalog(({fragrances}) => {
+/** Best-known first: by popularity, then by how many recorded pairs name the entry. */
+export const rankFragrances = memoizePerCatalog(({fragrances}) => {
   const pairCounts = countPairs(fragrances);
   const getPairCount = ({id}) => pairCounts.get(id) ?? 0;
-  return fragrances
-    .filter(({kind}) => kind === 'fragrance')
-    .sort(
-      (a, b) =>
-        b.popularity - a.popularity || getPairCount(b) - getPairCount(a),
-    );
+  return fragrances.toSorted(
+    (a, b) => b.popularity - a.popularity || getPairCount(b) - getPairCount(a),
+  );
 });
 
 /** The best-known fragrances, of `tier` if given, spread over many houses. */
 export function listPopularFragrances(catalog, tier) {
   const countsByHouse = new Map();
-  return rankWearables(catalog)
+  return rankFragrances(catalog)
+    .filter(({kind}) => kind === 'fragrance')
     .filter(fragrance => !tier || fragrance.tier === tier)
     .map(fragrance => {
       const repeatCount = countsByHouse.get(fragrance.houseId) ?? 0;

@@ -2,7 +2,7 @@ import {joinAdjacentTokens, tokenizeName} from '@spritzfolk/rules/nameTokens';
 import {PAGE_SIZE} from '@spritzfolk/rules/posts';
 
 import {COSTS, findTermMatches, getSearchIndex} from './searchIndex.js';
-import {OPTIONAL_TOKENS} from './searchVocabulary.js';
+import {isOptionalToken} from './searchVocabulary.js';
 
 const MAX_QUERY_TOKENS = 12;
 const BOTTLE_SIZE = /\b\d+(?:[.,]\d+)? ?(?:ml|(?:fl\.? ?)?oz)\b/gi;
@@ -11,7 +11,7 @@ const MAX_COST_ABOVE_BEST = COSTS.typo / 2;
 // Together the bonuses exceed the range of popularity, which is 1 to 5.
 const FULL_NAME_BONUS = 2.5;
 const HOUSE_BONUS = 2.5;
-const UNTYPED_WORD_PENALTY = 0.2;
+const PARTIAL_NAME_BONUS = 0.9;
 
 /** The lowest cost at which each entry has one of the `matches`. */
 function collectEntryCosts(index, matches) {
@@ -24,22 +24,28 @@ function collectEntryCosts(index, matches) {
   return costsByEntry;
 }
 
+/** The terms typed to their end. A token that is itself a term is no typo. */
+function listWholeTerms(index, token, matches) {
+  const maxCost = index.has(token) ? COSTS.synonym : Infinity;
+  return matches
+    .filter(({cost, isPartial}) => !isPartial && cost <= maxCost)
+    .map(({term}) => term);
+}
+
 function parseQuery(index, text) {
-  const tokens = tokenizeName(text.replace(BOTTLE_SIZE, '')).slice(
-    0,
-    MAX_QUERY_TOKENS,
-  );
-  const isAllOptional = tokens.every(token => OPTIONAL_TOKENS.has(token));
+  const allTokens = tokenizeName(text.replace(BOTTLE_SIZE, ''));
+  const tokens = allTokens.slice(0, MAX_QUERY_TOKENS);
+  const isOptional = (token, position) =>
+    isOptionalToken(token, position === tokens.length - 1);
+  const isAllOptional = tokens.every(isOptional);
   const words = tokens.map((token, position) => {
     const neighbourhood = tokens.slice(Math.max(position - 1, 0), position + 2);
     const joinedTokens = joinAdjacentTokens(neighbourhood);
     const matches = findTermMatches(index, token, joinedTokens);
     return {
-      isRequired: isAllOptional || !OPTIONAL_TOKENS.has(token),
+      isRequired: isAllOptional || !isOptional(token, position),
       costsByEntry: collectEntryCosts(index, matches),
-      wholeTerms: matches
-        .filter(match => !match.isPartial)
-        .map(({term}) => term),
+      wholeTerms: listWholeTerms(index, token, matches),
     };
   });
   return {
@@ -56,28 +62,32 @@ function getWordCost({costsByEntry, isRequired}, entry) {
   );
 }
 
-/** Returns `{fragrance, cost, score}`, or null when `entry` is not a result. */
+/** Returns `{fragrance, rank, cost, score}`, or null when `entry` is not a result. */
 function scoreEntry(entry, {words, requiredWords, typedTerms}) {
-  const {fragrance, nameSpellings, houseTerms} = entry;
+  const {fragrance, rank, nameSpellings, houseTerms} = entry;
   const isTyped = terms => terms.some(term => typedTerms.has(term));
-  const untypedCount = nameSpellings.filter(terms => !isTyped(terms)).length;
-  const isFullName = untypedCount === 0;
-
-  const cost = words.reduce((sum, word) => sum + getWordCost(word, entry), 0);
-  const missingCount = requiredWords.filter(
-    word => !word.costsByEntry.has(entry),
-  ).length;
-  const hasTypo = cost - missingCount * COSTS.missingRequired >= COSTS.typo;
-  // A correctly spelt full name may come with words that the library lacks.
-  const maxMissingCount = isFullName && !hasTypo ? requiredWords.length / 2 : 0;
-  if (missingCount > maxMissingCount) {
+  const typedShare =
+    nameSpellings.filter(isTyped).length / nameSpellings.length;
+  const hasFullName = typedShare === 1;
+  const hasHouse = isTyped(houseTerms);
+  const hasEveryWord = requiredWords.every(word =>
+    word.costsByEntry.has(entry),
+  );
+  // A house and a full name may come with words that the library lacks.
+  if (!hasEveryWord && !(hasFullName && hasHouse)) {
     return null;
   }
 
-  const nameScore = isFullName
-    ? FULL_NAME_BONUS + (isTyped(houseTerms) ? HOUSE_BONUS : 0)
-    : -UNTYPED_WORD_PENALTY * untypedCount;
-  return {fragrance, cost, score: fragrance.popularity + nameScore - cost};
+  const cost = words.reduce((sum, word) => sum + getWordCost(word, entry), 0);
+  const nameScore = hasFullName
+    ? FULL_NAME_BONUS + (hasHouse ? HOUSE_BONUS : 0)
+    : PARTIAL_NAME_BONUS * typedShare;
+  return {
+    fragrance,
+    rank,
+    cost,
+    score: fragrance.popularity + nameScore - cost,
+  };
 }
 
 /**
@@ -98,7 +108,7 @@ export function searchFragrances(catalog, text) {
   );
   return results
     .filter(({cost}) => cost <= bestCost + MAX_COST_ABOVE_BEST)
-    .sort((a, b) => b.score - a.score)
+    .sort((a, b) => b.score - a.score || a.rank - b.rank)
     .slice(0, PAGE_SIZE)
     .map(({fragrance}) => fragrance);
 }

@@ -3,14 +3,15 @@ import {distance} from 'fastest-levenshtein';
 import SearchableMap from 'minisearch/SearchableMap';
 
 import {memoizePerCatalog} from './catalog.js';
+import {rankFragrances} from './popular.js';
 import {listSynonyms, STOP_WORDS} from './searchVocabulary.js';
 
 /** What each way of matching a token costs, in steps of popularity. */
 export const COSTS = {
   exact: 0,
-  synonym: 1,
-  prefix: 1,
-  missingOptional: 4,
+  synonym: 2.2,
+  prefix: 2.2,
+  missingOptional: 5,
   typo: 20,
   missingRequired: 60,
 };
@@ -22,15 +23,19 @@ const MIN_LENGTH_FOR_TWO_TYPOS = 7;
 /** For each word that identifies the name, the terms that contain the word. */
 function listNameSpellings(nameTokens, houseTokens) {
   const pairs = joinAdjacentTokens(nameTokens);
-  const spellings = nameTokens.map((token, index) => [
-    token,
-    ...pairs.slice(Math.max(index - 1, 0), index + 1),
-    nameTokens.join(''),
-  ]);
-  const distinctive = spellings.filter(
-    ([token]) => !STOP_WORDS.has(token) && !houseTokens.includes(token),
+  const words = nameTokens.map((token, index) => ({
+    isDistinctive: !STOP_WORDS.has(token) && !houseTokens.includes(token),
+    spellings: [
+      // One "noir" is not all of "Noir de Noir".
+      ...(nameTokens.indexOf(token) === index ? [token] : []),
+      ...pairs.slice(Math.max(index - 1, 0), index + 1),
+      nameTokens.join(''),
+    ],
+  }));
+  const distinctiveWords = words.filter(word => word.isDistinctive);
+  return (distinctiveWords.length > 0 ? distinctiveWords : words).map(
+    word => word.spellings,
   );
-  return distinctive.length > 0 ? distinctive : spellings;
 }
 
 function listTerms(phrase) {
@@ -38,11 +43,12 @@ function listTerms(phrase) {
   return [...tokens, ...joinAdjacentTokens(tokens), tokens.join('')];
 }
 
-function createEntry(fragrance) {
+function createEntry(fragrance, rank) {
   const {name, house, houseAliases, concentration, year, kind} = fragrance;
   const houseTerms = [house, ...houseAliases].flatMap(listTerms);
   return {
     fragrance,
+    rank,
     houseTerms: houseTerms.filter(term => !STOP_WORDS.has(term)),
     nameSpellings: listNameSpellings(tokenizeName(name), tokenizeName(house)),
     terms: new Set([
@@ -57,8 +63,8 @@ function createEntry(fragrance) {
 /** An inverted index, from each term to the entries that have it. */
 export const getSearchIndex = memoizePerCatalog(catalog => {
   const index = new SearchableMap();
-  for (const fragrance of catalog.fragrances) {
-    const {terms, ...entry} = createEntry(fragrance);
+  for (const [rank, fragrance] of rankFragrances(catalog).entries()) {
+    const {terms, ...entry} = createEntry(fragrance, rank);
     terms.delete('');
     for (const term of terms) {
       index.fetch(term, () => []).push(entry);
@@ -70,8 +76,11 @@ export const getSearchIndex = memoizePerCatalog(catalog => {
 function listTranspositions(token) {
   return Array.from(
     {length: token.length - 1},
-    (_, at) =>
-      token.slice(0, at) + token[at + 1] + token[at] + token.slice(at + 2),
+    (_, offset) =>
+      token.slice(0, offset) +
+      token[offset + 1] +
+      token[offset] +
+      token.slice(offset + 2),
   );
 }
 
@@ -107,6 +116,8 @@ export function findTermMatches(index, token, joinedTokens) {
     ...spellings.map(term => ({term, cost: COSTS.exact})),
     ...listSynonyms(token).map(term => ({term, cost: COSTS.synonym})),
     ...spellings
+      // "2" would be the start of every year.
+      .filter(spelling => /\D/.test(spelling))
       .flatMap(prefix => [...index.atPrefix(prefix).keys()])
       .map(term => ({term, cost: COSTS.prefix, isPartial: true})),
     ...findTypoMatches(index, token),

@@ -21,12 +21,19 @@ export const STOP_WORDS = new Set(
 );
 
 /** Query tokens that a result need not have: "Aventus for men spray". */
-export const OPTIONAL_TOKENS = new Set([
+const OPTIONAL_TOKENS = [
   ...STOP_WORDS,
   ...listSynonyms('men'),
   ...listSynonyms('women'),
-  ...'eau edc edt edp parfum extrait cologne perfume spray'.split(' '),
-]);
+  ...'eau edc edt edp parfum toilette extrait cologne perfume spray'.split(' '),
+];
+
+/** @param isUnfinished True for the last token, which is still being typed. */
+export function isOptionalToken(token, isUnfinished) {
+  return OPTIONAL_TOKENS.some(optionalToken =>
+    isUnfinished ? optionalToken.startsWith(token) : optionalToken === token,
+  );
+}
 
 /** The tokens that mean the same as `token`, which is among them if there are any. */
 export function listSynonyms(token) {
