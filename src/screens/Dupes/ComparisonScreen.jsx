@@ -2,12 +2,14 @@ import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import QueryBoundary from '../../components/QueryBoundary';
 import Screen from '../../components/Screen';
+import {useAddToVault} from '../../hooks/useAddToVault';
 import Comparison, {ComparisonSkeleton} from './Comparison';
 import {useDupes} from './useDupes';
 
 export default function ComparisonScreen({navigation, route}) {
   const {fragranceId, dupeId} = route.params;
   const {originalQuery, dupesQuery} = useDupes(fragranceId);
+  const addToVault = useAddToVault();
   const dupe = dupesQuery.currentData?.items.find(
     ({fragrance}) => fragrance.id === dupeId,
   );
@@ -23,7 +25,17 @@ export default function ComparisonScreen({navigation, route}) {
   );
 
   return (
-    <Screen title="Comparison" isScrollable>
+    <Screen
+      title="Comparison"
+      isScrollable
+      footer={
+        dupe && (
+          <Button
+            label="Add the alternative to my wishlist"
+            onPress={() => addToVault(dupe.fragrance, {status: 'wishlist'})}
+          />
+        )
+      }>
       <QueryBoundary query={originalQuery} skeleton={<ComparisonSkeleton />}>
         {original => (
           <QueryBoundary query={dupesQuery} skeleton={<ComparisonSkeleton />}>

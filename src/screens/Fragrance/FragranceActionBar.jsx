@@ -2,10 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 
 import Button from '../../components/Button';
+import {useAddToVault} from '../../hooks/useAddToVault';
 import {spacing} from '../../theme';
 
 export default function FragranceActionBar({fragrance}) {
   const navigation = useNavigation();
+  const addToVault = useAddToVault();
   return (
     <View style={styles.bar}>
       {fragrance.kind === 'fragrance' && (
@@ -18,6 +20,11 @@ export default function FragranceActionBar({fragrance}) {
           style={styles.button}
         />
       )}
+      <Button
+        label="Add to Vault"
+        onPress={() => addToVault(fragrance)}
+        style={styles.button}
+      />
     </View>
   );
 }

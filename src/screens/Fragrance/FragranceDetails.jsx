@@ -9,12 +9,14 @@ import Text from '../../components/Text';
 import {spacing} from '../../theme';
 import FragranceHero from './FragranceHero';
 import Resemblances from './Resemblances';
+import VaultStatus from './VaultStatus';
 
 /** Everything on the Fragrance page above its posts. */
 function FragranceDetails({fragrance}) {
   return (
     <View style={styles.sections}>
       <FragranceHero fragrance={fragrance} />
+      <VaultStatus fragrance={fragrance} />
       <Section title="Accords" subtitle="Strongest first" style={styles.inset}>
         <AccordChips accords={fragrance.accords} />
       </Section>
