@@ -1,10 +1,11 @@
-import {useEffect} from 'react';
-import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
-import {Modal, Portal} from 'react-native-paper';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {colors, radii, spacing} from '../theme';
 import Button from './Button';
+import Overlay from './Overlay';
 import Text from './Text';
+
+const MAX_HEIGHT_RATIO = 0.8;
 
 /** Mount it to open it. It calls `onClose` on cancel, and after `onConfirm` succeeds. */
 export default function ConfirmDialog({
@@ -16,7 +17,7 @@ export default function ConfirmDialog({
   onConfirm,
   onClose,
 }) {
-  useEffect(() => Keyboard.dismiss(), []);
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
 
   async function handleConfirm() {
     await onConfirm();
@@ -24,39 +25,34 @@ export default function ConfirmDialog({
   }
 
   return (
-    <Portal>
-      <Modal
-        visible
-        onDismiss={() => onClose()}
-        overlayAccessibilityLabel="Dismiss"
-        contentContainerStyle={styles.dialog}>
-        <ScrollView
-          role="alertdialog"
-          aria-label={title}
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.content}>
-          <Text role="heading" variant="heading">
-            {title}
-          </Text>
-          <Text color="textSecondary">{message}</Text>
-          <View style={styles.buttons}>
-            <Button
-              label={confirmLabel}
-              variant={isDestructive ? 'danger' : 'primary'}
-              onPress={handleConfirm}
-            />
-            <Button label={cancelLabel} variant="text" onPress={onClose} />
-          </View>
-        </ScrollView>
-      </Modal>
-    </Portal>
+    <Overlay placement="center" onClose={onClose}>
+      <ScrollView
+        role="alertdialog"
+        aria-label={title}
+        aria-modal
+        alwaysBounceVertical={false}
+        style={[styles.dialog, {maxHeight}]}
+        contentContainerStyle={styles.content}>
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+        <Text color="textSecondary">{message}</Text>
+        <View style={styles.buttons}>
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            onPress={handleConfirm}
+          />
+          <Button label={cancelLabel} variant="text" onPress={onClose} />
+        </View>
+      </ScrollView>
+    </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
   dialog: {
-    maxHeight: '90%',
-    marginHorizontal: spacing.section,
+    flexGrow: 0,
     borderRadius: radii.sheet,
     backgroundColor: colors.background,
   },

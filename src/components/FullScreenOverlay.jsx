@@ -1,8 +1,10 @@
-import {StyleSheet, View} from 'react-native';
-import {Modal, Portal} from 'react-native-paper';
+import {StyleSheet} from 'react-native';
+import Animated from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {useBottomInsetStyle} from '../hooks/useBottomInsetStyle';
 import {colors} from '../theme';
+import Overlay from './Overlay';
 
 /** Covers the app while mounted. Android's back button calls `onClose`. */
 export default function FullScreenOverlay({
@@ -11,30 +13,25 @@ export default function FullScreenOverlay({
   onClose,
   children,
 }) {
-  const {top, bottom} = useSafeAreaInsets();
+  const {top} = useSafeAreaInsets();
+  const bottomInsetStyle = useBottomInsetStyle();
   return (
-    <Portal>
-      <Modal
-        visible
-        onDismiss={() => onClose()}
-        overlayAccessibilityLabel="Dismiss"
-        style={styles.modal}
-        contentContainerStyle={styles.fill}>
-        <View
-          role="dialog"
-          aria-label={label}
-          style={[
-            styles.fill,
-            {backgroundColor, paddingTop: top, paddingBottom: bottom},
-          ]}>
-          {children}
-        </View>
-      </Modal>
-    </Portal>
+    <Overlay placement="fill" onClose={onClose}>
+      <Animated.View
+        role="dialog"
+        aria-label={label}
+        aria-modal
+        style={[
+          styles.content,
+          {backgroundColor, paddingTop: top},
+          bottomInsetStyle,
+        ]}>
+        {children}
+      </Animated.View>
+    </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  modal: {marginTop: 0, marginBottom: 0},
-  fill: {flex: 1},
+  content: {flex: 1},
 });

@@ -1,14 +1,6 @@
 import {useEffect} from 'react';
-import {
-  Keyboard,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
-import {useKeyboardState} from 'react-native-keyboard-controller';
-import {Modal, Portal} from 'react-native-paper';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -17,8 +9,10 @@ import Animated, {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {scheduleOnRN} from 'react-native-worklets';
 
+import {useBottomInsetStyle} from '../hooks/useBottomInsetStyle';
 import {colors, radii, spacing} from '../theme';
 import IconButton from './IconButton';
+import Overlay from './Overlay';
 import Text from './Text';
 
 const SLIDE_TIMING = {duration: 300};
@@ -27,9 +21,7 @@ const DISMISS_DISTANCE = 80;
 function SheetContent({title, onClose, footer, contentStyle, children}) {
   const {height: windowHeight} = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState(state =>
-    state.isVisible ? state.height : 0,
-  );
+  const bottomInsetStyle = useBottomInsetStyle();
   const offset = useSharedValue(windowHeight / 2);
 
   useEffect(() => {
@@ -53,18 +45,16 @@ function SheetContent({title, onClose, footer, contentStyle, children}) {
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{translateY: offset.get()}],
   }));
-  const boundsStyle = {
-    maxHeight: windowHeight - insets.top - spacing.xl,
-    paddingBottom: Math.max(insets.bottom, keyboardHeight),
-  };
+  const maxHeight = windowHeight - insets.top - spacing.xl;
 
   return (
     <Animated.View
       role="dialog"
       aria-label={title}
-      style={[styles.sheet, boundsStyle, slideStyle]}>
+      aria-modal
+      style={[styles.sheet, {maxHeight}, bottomInsetStyle, slideStyle]}>
       <GestureDetector gesture={dragGesture}>
-        <View>
+        <View collapsable={false}>
           <View style={styles.handle} />
           <View style={styles.header}>
             <Text role="heading" variant="heading" style={styles.title}>
@@ -87,22 +77,14 @@ function SheetContent({title, onClose, footer, contentStyle, children}) {
 
 /** A bottom sheet. Mount it to open it, and unmount it in `onClose`. */
 export default function Sheet(props) {
-  useEffect(() => Keyboard.dismiss(), []);
   return (
-    <Portal>
-      <Modal
-        visible
-        onDismiss={() => props.onClose()}
-        overlayAccessibilityLabel="Dismiss"
-        style={styles.modal}>
-        <SheetContent {...props} />
-      </Modal>
-    </Portal>
+    <Overlay placement="bottom" onClose={props.onClose}>
+      <SheetContent {...props} />
+    </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  modal: {justifyContent: 'flex-end', marginTop: 0, marginBottom: 0},
   sheet: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,

@@ -1,4 +1,5 @@
-import {StyleSheet, View} from 'react-native';
+import {useEffect} from 'react';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {TextInput} from 'react-native-paper';
 
 import {spacing} from '../theme';
@@ -14,6 +15,14 @@ export default function TextField({
   ...props
 }) {
   const message = errorMessage || hint;
+
+  // VoiceOver has no live regions.
+  useEffect(() => {
+    if (errorMessage) {
+      AccessibilityInfo.announceForAccessibility(errorMessage);
+    }
+  }, [errorMessage]);
+
   return (
     <View style={[styles.field, style]}>
       <Text variant="label" aria-hidden>
@@ -22,16 +31,14 @@ export default function TextField({
       <TextInput
         mode="outlined"
         aria-label={label}
+        accessibilityHint={message}
         error={Boolean(errorMessage)}
         style={props.multiline ? styles.multiline : styles.singleLine}
         contentStyle={props.multiline && styles.multilineContent}
         {...props}
       />
       {Boolean(message) && (
-        <Text
-          variant="caption"
-          color={errorMessage ? 'danger' : hintColor}
-          aria-live="polite">
+        <Text variant="caption" color={errorMessage ? 'danger' : hintColor}>
           {message}
         </Text>
       )}

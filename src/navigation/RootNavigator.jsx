@@ -1,14 +1,15 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {Portal} from 'react-native-paper';
 import {useSelector} from 'react-redux';
 
+import OverlayHost from '../components/OverlayHost';
 import PostOverlayProvider from '../components/post/PostOverlayProvider';
 import Toast from '../components/Toast';
 import {selectSessionStatus} from '../store/session/slice';
 import {colors} from '../theme';
 import {renderScreenLayout} from './screenLayout';
-import {linking, listScreens} from './screens';
+import {listScreens} from './screens';
+import {useLinkingOptions} from './useLinkingOptions';
 
 const Stack = createNativeStackNavigator();
 
@@ -26,18 +27,18 @@ const navigationTheme = {
 
 export default function RootNavigator() {
   const sessionStatus = useSelector(selectSessionStatus);
+  const linking = useLinkingOptions(sessionStatus === 'signedIn');
   if (sessionStatus === 'restoring') {
     return null;
   }
   return (
     <NavigationContainer theme={navigationTheme} linking={linking}>
-      {/* Sheets and dialogs mount in this host, under the toast. */}
-      <Portal.Host>
+      <OverlayHost>
         <PostOverlayProvider>
           <Stack.Navigator
             screenOptions={{headerShown: false}}
             screenLayout={renderScreenLayout}
-            // A link that arrived while signed out opens after sign-in.
+            // The link that launched a signed-out app opens after sign-in.
             UNSTABLE_routeNamesChangeBehavior="lastUnhandled">
             {listScreens(sessionStatus).map(({name, component, options}) => (
               <Stack.Screen
@@ -49,7 +50,7 @@ export default function RootNavigator() {
             ))}
           </Stack.Navigator>
         </PostOverlayProvider>
-      </Portal.Host>
+      </OverlayHost>
       <Toast />
     </NavigationContainer>
   );

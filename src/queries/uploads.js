@@ -21,8 +21,6 @@ export async function uploadFile(url, filePart, onProgress) {
       method: 'POST',
       url,
       data: form,
-      // Without it axios defaults to a URL-encoded type, which Android rejects.
-      headers: {'Content-Type': 'multipart/form-data'},
       timeout: 0,
       signal: controller.signal,
       onUploadProgress({progress = 0}) {
