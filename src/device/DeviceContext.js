@@ -31,11 +31,12 @@ import {createContext, useContext} from 'react';
  */
 
 /**
- * A local file. Plain data, so that a draft can store it.
+ * A local file. Plain data, so that a draft can store it. A photo or video
+ * lasts until `files.deleteAssetsExcept` deletes it.
  *
  * @typedef {object} Asset
  * @property {'photo' | 'video' | 'document'} kind
- * @property {string} uri
+ * @property {string} uri A source for `Image`. Uploads use `files.createUploadPart`.
  * @property {string} name
  * @property {string} mimeType
  * @property {number} [durationS] 0 when the picker cannot tell.
@@ -52,6 +53,7 @@ import {createContext, useContext} from 'react';
 /**
  * @typedef {object} Files
  * @property {(asset: Asset) => Promise<object>} createUploadPart A FormData value. Compresses a video.
+ * @property {(assets: Asset[]) => Promise<void>} deleteAssetsExcept Deletes every other picked photo and video.
  * @property {() => Promise<Asset | null>} pickSpreadsheet Null when the member cancels.
  * @property {(file: {name: string, mimeType: string, text: string}) => Promise<void>} shareTextFile
  */

@@ -1,0 +1,25 @@
+// Debug builds load this entry from Metro. Release builds embed /index.js.
+import {AppRegistry} from 'react-native';
+
+import App from '../../App';
+import {name as appName} from '../../app.json';
+import {nativePieces} from '../../src/device/native';
+import {createNotificationPresenter} from '../../src/device/native/notifications';
+import {createLocalPush} from '../device/localPush';
+
+// The default is the server of `npm run dev`.
+const serverUrl = process.env.SPRITZFOLK_SERVER_URL ?? 'http://127.0.0.1:4000';
+
+/** @type {import('../../src/device/DeviceContext').Device} */
+const device = {
+  ...nativePieces,
+  serverUrl,
+  billing: null,
+  push: createLocalPush({serverUrl, presenter: createNotificationPresenter()}),
+};
+
+function Root() {
+  return <App device={device} />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);

@@ -1,0 +1,39 @@
+import {Video} from 'react-native-compressor';
+import {FileSystem} from 'react-native-file-access';
+
+import {deleteAssetsExcept, getAssetPath} from './assetStorage';
+import {shareTextFile} from './share';
+import {pickSpreadsheet} from './spreadsheetPicker';
+
+const MAX_VIDEO_SIDE_PX = 1280;
+
+function compressVideo(uri) {
+  // Not every phone decodes every codec, and the server accepts originals.
+  return Video.compress(uri, {maxSize: MAX_VIDEO_SIDE_PX}).catch(() => uri);
+}
+
+async function prepareMediaUri(asset) {
+  const path = getAssetPath(asset);
+  // Uploading a missing file would fail as a network error.
+  if (!(await FileSystem.exists(path))) {
+    throw new Error(`A ${asset.kind} is no longer available. Add it again.`);
+  }
+  const uri = `file://${path}`;
+  return asset.kind === 'video' ? compressVideo(uri) : uri;
+}
+
+async function createUploadPart(asset) {
+  return {
+    uri: asset.kind === 'document' ? asset.uri : await prepareMediaUri(asset),
+    name: asset.name,
+    type: asset.mimeType,
+  };
+}
+
+/** @type {import('../DeviceContext').Files} */
+export const files = {
+  createUploadPart,
+  deleteAssetsExcept,
+  pickSpreadsheet,
+  shareTextFile,
+};
