@@ -22,13 +22,36 @@ const MAX_JSON_BYTES = 128 * 1024;
 // A percent-encoded tag is longer than the router's default of 100.
 const MAX_PARAM_LENGTH = 1200;
 
-function loadFeatureFiles(app, fileName, prefix) {
+function loadFeatureFiles(app, fileName) {
   return app.register(autoload, {
     dir: FEATURES_DIRECTORY,
     matchFilter: filePath => path.basename(filePath) === fileName,
     dirNameRoutePrefix: false,
-    options: {prefix},
   });
+}
+
+async function registerApi(app) {
+  await app.register(multipart, {limits: {files: 1, fields: 10}});
+  app.addHook('onRequest', async (request, reply) => {
+    reply.headers({
+      'cache-control': 'no-store',
+      'x-content-type-options': 'nosniff',
+    });
+  });
+  await loadFeatureFiles(app, 'routes.js');
+}
+
+/** The pages and media files that a browser opens. */
+async function registerWebsite(app) {
+  await app.register(helmet, {
+    crossOriginResourcePolicy: {policy: 'cross-origin'},
+  });
+  await app.register(view, {
+    engine: {eta: new Eta()},
+    root: path.join(import.meta.dirname, 'views'),
+    production: true,
+  });
+  await loadFeatureFiles(app, 'webRoutes.js');
 }
 
 /**
@@ -60,15 +83,6 @@ export async function buildApp({settings, pushSender = null, plugins = []}) {
   app.setNotFoundHandler(handleUnknownRoute);
   acceptEmptyJsonBodies(app);
 
-  await app.register(helmet, {
-    crossOriginResourcePolicy: {policy: 'cross-origin'},
-  });
-  await app.register(multipart, {limits: {files: 1, fields: 10}});
-  await app.register(view, {
-    engine: {eta: new Eta()},
-    root: path.join(import.meta.dirname, 'views'),
-    production: true,
-  });
   for (const plugin of plugins) {
     await app.register(plugin);
   }
@@ -86,8 +100,8 @@ export async function buildApp({settings, pushSender = null, plugins = []}) {
     await db.close();
   });
 
-  await loadFeatureFiles(app, 'routes.js', '/v1');
-  await loadFeatureFiles(app, 'webRoutes.js');
+  await app.register(registerApi, {prefix: '/v1'});
+  await app.register(registerWebsite);
   await loadFeatureFiles(app, 'jobs.js');
   return app;
 }

@@ -34,6 +34,16 @@ function createQueryMethods(connection) {
   return {
     queryRows: async statement => (await runQuery(statement)).rows,
     queryRow: async statement => (await runQuery(statement)).rows[0] ?? null,
+    /**
+     * As `queryRows`, but faster for many columns, because PostgreSQL sends one
+     * JSON value. Cast bigints to text. Timestamps arrive as strings.
+     */
+    async queryJsonRows(statement) {
+      const {rows} = await runQuery(
+        sql`select json_agg(row) as json from (${statement}) row`,
+      );
+      return rows[0].json ?? [];
+    },
     /** Resolves to the number of affected rows. */
     execute: async statement => (await runQuery(statement)).rowCount,
   };

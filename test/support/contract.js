@@ -9,13 +9,15 @@ const IMPLEMENTATIONS = {
 };
 
 /** Runs `defineTests(server)` once against the real server and once against the fake. */
-export function describeContract(name, defineTests) {
+export function describeContract(name, defineTests, serverOptions) {
   for (const [implementationName, startImplementation] of Object.entries(
     IMPLEMENTATIONS,
   )) {
     describe(`${name} contract: ${implementationName}`, () => {
       const server = {};
-      before(async () => Object.assign(server, await startImplementation()));
+      before(async () =>
+        Object.assign(server, await startImplementation(serverOptions)),
+      );
       after(() => server.close());
       defineTests(server);
     });

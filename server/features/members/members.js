@@ -7,7 +7,7 @@ import {isMemberVisible} from './visibility.js';
 /** The columns that `serializeMember` reads, from `users u`. */
 export function selectMemberColumns(viewer) {
   return sql`
-    u.id as "userId", u.handle, u.display_name as "displayName", u.bio,
+    u.id::text as "userId", u.handle, u.display_name as "displayName", u.bio,
     u.avatar_id as "avatarId", u.is_official as "isOfficial",
     u.follower_count as "followerCount", u.following_count as "followingCount",
     (

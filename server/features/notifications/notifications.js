@@ -24,8 +24,8 @@ function selectPostText(viewer) {
 }
 
 export async function fetchNotifications({db, settings, viewer}, ids) {
-  const rows = await db.queryRows(sql`
-    select n.id, n.type, n.post_id as "postId", post.text as "postText",
+  const rows = await db.queryJsonRows(sql`
+    select n.id::text, n.type, n.post_id::text as "postId", post.text as "postText",
       n.created_at as "createdAt", actors.latest_at as "updatedAt",
       actors.latest_at <= n.read_through as read, actors.count as "actorCount",
       ${selectMemberColumns(viewer)}
@@ -49,8 +49,8 @@ export async function fetchNotifications({db, settings, viewer}, ids) {
     postId: row.postId,
     postText: row.postText,
     read: row.read,
-    createdAt: row.createdAt,
-    updatedAt: row.updatedAt,
+    createdAt: new Date(row.createdAt),
+    updatedAt: new Date(row.updatedAt),
   }));
 }
 

@@ -6,13 +6,30 @@ import {serializeMedia} from '../media/urls.js';
 import {selectMemberColumns, serializeMember} from '../members/members.js';
 import {isPostReadable, isPostVisible} from './visibility.js';
 
+/** `postIds`, and the ids of the posts that they repost or quote. */
+function selectReferencedIds(postIds) {
+  return sql`array(
+    select unnest(array[
+      id, repost_of_id, quote_of_id,
+      case when repost_of_id is not null then
+        (select quote_of_id from posts where id = entry.repost_of_id)
+      end
+    ])
+    from posts entry where id = any(${postIds})
+  )`;
+}
+
 // Scalar subqueries, not EXISTS, which PostgreSQL may run by hashing every row
 // that the viewer ever liked.
 function queryPostRows({db, viewer}, postIds, condition) {
-  return db.queryRows(sql`
-    select p.id, p.text, p.media, p.fragrance_ids as "fragranceIds", p.tags,
-      p.reply_to_id as "replyToId", p.repost_of_id as "repostOfId",
-      p.quote_of_id as "quoteOfId", p.like_count as "likeCount",
+  const isVisible = isPostVisible(viewer);
+  const isIncluded = condition
+    ? sql`case when p.id = any(${postIds}) then ${condition} else ${isVisible} end`
+    : isVisible;
+  return db.queryJsonRows(sql`
+    select p.id::text, p.text, p.media, p.fragrance_ids as "fragranceIds", p.tags,
+      p.reply_to_id::text as "replyToId", p.repost_of_id::text as "repostOfId",
+      p.quote_of_id::text as "quoteOfId", p.like_count as "likeCount",
       p.reply_count as "replyCount", p.repost_count as "repostCount", p.state,
       p.hidden_reason as "hiddenReason", p.hidden_media_key as "hiddenMediaKey",
       p.created_at as "createdAt", ${selectMemberColumns(viewer)},
@@ -26,7 +43,7 @@ function queryPostRows({db, viewer}, postIds, condition) {
         select true from bookmarks where post_id = p.id and user_id = ${viewer.id}
       ) is true as "isBookmarked"
     from posts p join users u on u.id = p.author_id
-    where p.id = any(${postIds}) and ${condition}
+    where p.id = any(${selectReferencedIds(postIds)}) and ${isIncluded}
   `);
 }
 
@@ -56,28 +73,10 @@ function serializePost({settings, catalog}, row) {
     isBookmarked: row.isBookmarked,
     state: row.state,
     hiddenReason: row.hiddenReason,
-    createdAt: row.createdAt,
+    createdAt: new Date(row.createdAt),
     repostOf: null,
     quoteOf: null,
   };
-}
-
-async function fetchPostsById(
-  scope,
-  postIds,
-  condition = isPostVisible(scope.viewer),
-) {
-  const rows =
-    postIds.length > 0 ? await queryPostRows(scope, postIds, condition) : [];
-  return new Map(rows.map(row => [row.id, serializePost(scope, row)]));
-}
-
-async function embedReferencedPosts(scope, posts, idField, postField) {
-  const referencedIds = posts.flatMap(post => post[idField] ?? []);
-  const referencedPosts = await fetchPostsById(scope, referencedIds);
-  for (const post of posts) {
-    post[postField] = referencedPosts.get(post[idField]) ?? null;
-  }
 }
 
 /**
@@ -85,12 +84,17 @@ async function embedReferencedPosts(scope, posts, idField, postField) {
  * @param condition On `posts p` and `users u`. By default, `isPostVisible`.
  */
 export async function fetchPosts(scope, postIds, condition) {
-  const postsById = await fetchPostsById(scope, postIds, condition);
-  const posts = postIds.flatMap(id => postsById.get(id) ?? []);
-  await embedReferencedPosts(scope, posts, 'repostOfId', 'repostOf');
-  const originals = posts.map(post => post.repostOf ?? post);
-  await embedReferencedPosts(scope, originals, 'quoteOfId', 'quoteOf');
-  return posts.filter(post => !post.repostOfId || post.repostOf);
+  const rows = await queryPostRows(scope, postIds, condition);
+  const postsById = new Map(
+    rows.map(row => [row.id, serializePost(scope, row)]),
+  );
+  for (const post of postsById.values()) {
+    post.repostOf = postsById.get(post.repostOfId) ?? null;
+    post.quoteOf = postsById.get(post.quoteOfId) ?? null;
+  }
+  return postIds
+    .map(id => postsById.get(id))
+    .filter(post => post && (!post.repostOfId || post.repostOf));
 }
 
 export async function fetchPost(

@@ -67,6 +67,13 @@ export default function ProfileSetupScreen({navigation}) {
           style={styles.policyLink}
         />
       </View>
+      <Button
+        label="Delete this account"
+        variant="text"
+        isCompact
+        onPress={() => navigation.navigate('DeleteAccount')}
+        style={styles.deleteLink}
+      />
     </Screen>
   );
 }
@@ -74,5 +81,6 @@ export default function ProfileSetupScreen({navigation}) {
 const styles = StyleSheet.create({
   checkbox: {minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', gap: spacing.md},
   checkboxLabel: {flex: 1},
+  deleteLink: {marginTop: 'auto'},
   policyLink: {alignSelf: 'flex-start', marginLeft: 24},
 });
