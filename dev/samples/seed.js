@@ -4,7 +4,9 @@ import {signUp} from '../server/apiClient.js';
 import {assignRoles} from '../server/roles.js';
 import {SAMPLE_MEMBERS} from './members.js';
 import {drawStillLife} from './pictures.js';
+import {seedModeration} from './seedModeration.js';
 import {seedPosts} from './seedPosts.js';
+import {seedVaults} from './seedVaults.js';
 
 async function seedMember(server, sample, index) {
   const member = await signUp(server, sample);
@@ -42,6 +44,8 @@ export async function seedSampleCommunity(server) {
   );
   await seedFollows(memberList);
   await seedPosts(db, members);
+  await seedVaults(db, members);
+  await seedModeration(members);
   await recomputeTrends(db);
   mailbox.messages.length = 0;
 }

@@ -1,5 +1,58 @@
-import Screen from '../../components/Screen';
+import {useCallback, useDeferredValue, useState} from 'react';
 
+import IconButton from '../../components/IconButton';
+import Screen from '../../components/Screen';
+import SearchHeader from '../../components/SearchHeader';
+import {useSyncWhileFocused} from './hooks';
+import Shelf from './shelf/Shelf';
+import {DEFAULT_VIEW} from './shelf/shelfView';
+import VaultBoundary from './VaultBoundary';
+
+/** The Scan tab: the hub of the Vault and the Dupe Finder. */
 export default function VaultScreen() {
-  return <Screen title="Vault" />;
+  useSyncWhileFocused();
+  const [isSearching, setIsSearching] = useState(false);
+  const [view, setView] = useState(DEFAULT_VIEW);
+  // Typing stays responsive while a large shelf is filtered.
+  const deferredView = useDeferredValue(view);
+  const changeView = useCallback(
+    changes => setView(previousView => ({...previousView, ...changes})),
+    [],
+  );
+
+  function closeSearch() {
+    setIsSearching(false);
+    changeView({searchText: ''});
+  }
+
+  const searchHeader = (
+    <SearchHeader
+      placeholder="Search your Vault"
+      text={view.searchText}
+      onChangeText={searchText => changeView({searchText})}
+      onBack={closeSearch}
+    />
+  );
+  return (
+    <Screen
+      title="Vault"
+      header={isSearching ? searchHeader : null}
+      actions={
+        <>
+          <IconButton
+            icon="magnify"
+            label="Search your Vault"
+            onPress={() => setIsSearching(true)}
+          />
+        </>
+      }>
+      <VaultBoundary>
+        <Shelf
+          view={deferredView}
+          hasOverview={!isSearching}
+          onChangeView={changeView}
+        />
+      </VaultBoundary>
+    </Screen>
+  );
 }

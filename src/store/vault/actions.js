@@ -11,7 +11,7 @@ import {writesQueued} from './slice';
 
 export const syncRequested = createAction('vault/syncRequested');
 
-/** Payload: `{bottleIds, date, note?}`. Logs the wears and offers to undo them. */
+/** Payload: `{bottleIds, date}`. Logs the wears and offers to undo them. */
 export const wearsRequested = createAction('vault/wearsRequested');
 
 function buildWrite(collection, recordId, fields) {

@@ -10,13 +10,13 @@ import {toastShown} from '../toast/slice';
 import {deleteWears, saveWears, wearsRequested} from './actions';
 import {selectBottlesOfFragrance} from './selectors';
 
-function* logWears({payload: {bottleIds, date, note = ''}}) {
+function* logWears({payload: {bottleIds, date}}) {
   const {playHaptic} = yield getContext('device');
   const wears = bottleIds.map(bottleId => ({
     id: generateUuid(),
     bottleId,
     date,
-    note,
+    note: '',
   }));
   yield put(saveWears(wears));
   yield put(

@@ -1,0 +1,82 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import ActionSheet from '../../../components/ActionSheet';
+import Chip from '../../../components/Chip';
+import Icon from '../../../components/Icon';
+import SegmentedTabs from '../../../components/SegmentedTabs';
+import Text from '../../../components/Text';
+import {spacing} from '../../../theme';
+import {formatQuantity} from '../captions';
+import FilterSheet from './FilterSheet';
+import {SHELVES, SORTS} from './shelfView';
+
+const CHECK_MARK = <Icon name="check" color="primary" />;
+
+/** @param onChange Called with the changed properties of `view`. */
+export default function ShelfControls({view, matchCount, onChange}) {
+  const [openSheet, setOpenSheet] = useState(null);
+  const closeSheet = () => setOpenSheet(null);
+  const filterCount = view.filterLabels.length;
+  const sortLabel = SORTS[view.sortKey].label;
+
+  return (
+    <View style={styles.controls}>
+      <SegmentedTabs
+        tabs={SHELVES}
+        selectedKey={view.shelfKey}
+        onSelect={shelfKey => onChange({shelfKey})}
+      />
+      <View style={styles.row}>
+        <View style={styles.sortChip}>
+          <Chip
+            label={sortLabel}
+            aria-label={`Sort: ${sortLabel}`}
+            icon="sort"
+            onPress={() => setOpenSheet('sort')}
+          />
+        </View>
+        <Chip
+          label={filterCount > 0 ? `Filter (${filterCount})` : 'Filter'}
+          icon={filterCount > 0 ? 'filter' : 'filter-outline'}
+          onPress={() => setOpenSheet('filter')}
+        />
+        <Text
+          variant="caption"
+          color="textSecondary"
+          align="right"
+          aria-label={formatQuantity(matchCount, 'bottle')}
+          role="status"
+          style={styles.count}>
+          {matchCount}
+        </Text>
+      </View>
+      {openSheet === 'sort' && (
+        <ActionSheet
+          title="Sort by"
+          actions={Object.entries(SORTS).map(([sortKey, {label}]) => ({
+            label,
+            accessory: sortKey === view.sortKey ? CHECK_MARK : null,
+            onPress: () => onChange({sortKey}),
+          }))}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'filter' && (
+        <FilterSheet
+          filterLabels={view.filterLabels}
+          matchCount={matchCount}
+          onChange={filterLabels => onChange({filterLabels})}
+          onClose={closeSheet}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {gap: spacing.md},
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  sortChip: {flexShrink: 1},
+  count: {flexGrow: 1, flexShrink: 0},
+});
