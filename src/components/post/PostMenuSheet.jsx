@@ -1,14 +1,15 @@
 import {useSelector} from 'react-redux';
 
 import {useToggle} from '../../hooks/useToggle';
-import {selectUserId} from '../../store/session/slice';
+import {selectAccount} from '../../store/session/slice';
 import ActionSheet from '../ActionSheet';
 import {usePostOverlay} from './PostOverlayContext';
 
 export default function PostMenuSheet({post, author, onOpenPost, onClose}) {
   const openOverlay = usePostOverlay();
   const follow = useToggle('follow', author.id);
-  const isOwnPost = useSelector(selectUserId) === author.id;
+  const account = useSelector(selectAccount);
+  const isOwnPost = account?.id === author.id;
 
   const openAction = onOpenPost && {
     label: 'Open post',
@@ -40,6 +41,13 @@ export default function PostMenuSheet({post, author, onOpenPost, onClose}) {
       isDestructive: true,
       onPress: () => openOverlay('block', {member: author}),
     },
+    account?.isModerator &&
+      post.state === 'visible' && {
+        label: 'Hide post',
+        icon: 'eye-off-outline',
+        isDestructive: true,
+        onPress: () => openOverlay('hide', {postId: post.id}),
+      },
   ];
 
   return (

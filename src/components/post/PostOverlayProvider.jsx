@@ -4,6 +4,7 @@ import {useCallback, useEffect, useState} from 'react';
 import BlockDialog from '../member/BlockDialog';
 import ReportSheet from '../ReportSheet';
 import DeletePostDialog from './DeletePostDialog';
+import HidePostSheet from './HidePostSheet';
 import MediaViewer from './MediaViewer';
 import PostMenuSheet from './PostMenuSheet';
 import {PostOverlayContext} from './PostOverlayContext';
@@ -12,6 +13,7 @@ import RepostSheet from './RepostSheet';
 const OVERLAYS = {
   block: BlockDialog,
   delete: DeletePostDialog,
+  hide: HidePostSheet,
   menu: PostMenuSheet,
   report: ReportSheet,
   repost: RepostSheet,

@@ -10,6 +10,7 @@ import {
 
 import {api} from '../../queries/api';
 import {setSessionToken, subscribeToResponses} from '../../queries/client';
+import {deleteUnusedAssets} from '../drafts/cleanupSaga';
 import {forwardEvents, persistJson, tryCall} from '../effects';
 import {clearMemberStorage, readJson, storage} from '../storage';
 import {
@@ -51,11 +52,13 @@ function* deleteSessionData(userId, {keepsLocalData}) {
   yield call([storage, storage.removeItem], SESSION_KEY);
   if (!keepsLocalData) {
     yield call(clearMemberStorage, userId);
+    yield call(deleteUnusedAssets);
   }
 }
 
 export function* watchSession(memberSagas) {
   yield fork(restoreSession);
+  yield fork(tryCall, deleteUnusedAssets);
   while (true) {
     const {payload: session} = yield take(sessionStarted);
     setSessionToken(session.token);
