@@ -1,5 +1,6 @@
-/** @param members API clients by handle. */
-export async function seedModeration(members) {
+import {addBottles, addPrivateFragrance} from '../server/vaultClient.js';
+
+async function seedReports(members) {
   const {
     sample_dupe_hunter: dupeHunter,
     sample_fresh: citrusLover,
@@ -26,4 +27,22 @@ export async function seedModeration(members) {
   await moderator.put(`/moderation/posts/${swapPost.id}/hidden`, {
     reason: 'selling',
   });
+}
+
+async function seedSuggestion(member) {
+  const {id} = await addPrivateFragrance(member, {
+    name: 'Chypre du Grenier',
+    house: 'Sample Parfums',
+    concentration: 'EDT',
+    retailPricePerMl: 1.4,
+    accords: ['mossy', 'citrus', 'earthy', 'woody'],
+    isSuggested: true,
+  });
+  await addBottles(member, [{fragranceId: id, sizeMl: 50}]);
+}
+
+/** @param members API clients by handle. */
+export async function seedModeration(members) {
+  await seedReports(members);
+  await seedSuggestion(members.sample_vintage);
 }

@@ -3,7 +3,10 @@ import {sql} from '../../core/database.js';
 import {NotFoundError} from '../../core/errors.js';
 import {loadQueryPage, sortByIds} from '../../core/pagination.js';
 import {selectMemberColumns, serializeMember} from '../members/members.js';
+import {findPeopleIds} from '../search/people.js';
 import {recordAction} from './log.js';
+
+const IS_NOT_DELETED = sql`u.status <> 'deleted'`;
 
 export const MEMBER_GROUPS = {
   staff: sql`is_official or is_moderator`,
@@ -28,7 +31,7 @@ export async function fetchModeratedMembers({db, settings, viewer}, userIds) {
     select ${selectMemberColumns(viewer)}, u.is_moderator as "isModerator",
       u.status = 'suspended' as "isSuspended", u.created_at as "createdAt"
     from users u
-    where u.id = any(${userIds}) and u.handle is not null and u.status <> 'deleted'
+    where u.id = any(${userIds}) and u.handle is not null and ${IS_NOT_DELETED}
   `);
   const members = rows.map(row => serializeModeratedMember(settings, row));
   return sortByIds(members, userIds);
@@ -40,6 +43,11 @@ export async function fetchModeratedMember(scope, userId) {
     throw new NotFoundError('profile');
   }
   return member;
+}
+
+export async function searchModeratedMembers(scope, query) {
+  const userIds = await findPeopleIds(scope.db, query, IS_NOT_DELETED);
+  return fetchModeratedMembers(scope, userIds);
 }
 
 /** @param group A key of `MEMBER_GROUPS`. */

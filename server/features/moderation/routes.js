@@ -1,24 +1,12 @@
 import {CursorQuery} from '../../core/pagination.js';
-import {Enum, IdParams, NoContent, Page, Type} from '../../core/schemas.js';
+import {IdParams, NoContent, Page} from '../../core/schemas.js';
 import {Post} from '../posts/schemas.js';
 import {listLogEntries, listMemberLogEntries} from './log.js';
-import {
-  fetchModeratedMember,
-  listMemberGroup,
-  MEMBER_GROUPS,
-  setOfficialFlag,
-} from './members.js';
+import {registerMemberRoutes} from './memberRoutes.js';
 import {hidePost, listHiddenPosts, restorePost} from './posts.js';
 import {dismissReportGroup, listReportGroups} from './queue.js';
 import {createReport} from './reports.js';
-import {
-  LogEntry,
-  ModeratedMember,
-  NewReport,
-  ReportGroup,
-  Violation,
-} from './schemas.js';
-import {reinstateMember, suspendMember} from './suspensions.js';
+import {LogEntry, NewReport, ReportGroup, Violation} from './schemas.js';
 
 function defineListRoute(summary, itemSchema, listItems) {
   return {
@@ -99,64 +87,6 @@ function registerPostRoutes(app) {
     },
     handler: ({scope, params}) => restorePost(scope, params.id),
   });
-}
-
-function defineMemberRoute(schema, handler) {
-  return {
-    config: {access: 'moderator'},
-    schema: {...schema, params: IdParams, response: {200: ModeratedMember}},
-    handler,
-  };
-}
-
-function registerMemberRoutes(app) {
-  app.get('/moderation/member-groups/:group', {
-    config: {access: 'moderator'},
-    schema: {
-      summary: 'Lists the staff or the suspended members',
-      params: Type.Object({group: Enum(Object.keys(MEMBER_GROUPS))}),
-      querystring: CursorQuery,
-      response: {200: Page(ModeratedMember)},
-    },
-    handler: ({scope, params, query}) =>
-      listMemberGroup(scope, params.group, query.cursor),
-  });
-
-  app.get(
-    '/moderation/members/:id',
-    defineMemberRoute(
-      {summary: 'Returns a member, also a suspended or blocked one'},
-      ({scope, params}) => fetchModeratedMember(scope, params.id),
-    ),
-  );
-
-  app.put(
-    '/moderation/members/:id/suspended',
-    defineMemberRoute(
-      {summary: 'Suspends a member and ends their sessions', body: Violation},
-      ({scope, params, body}) => suspendMember(scope, params.id, body.reason),
-    ),
-  );
-
-  app.delete(
-    '/moderation/members/:id/suspended',
-    defineMemberRoute(
-      {summary: 'Reinstates a suspended member'},
-      ({scope, params}) => reinstateMember(scope, params.id),
-    ),
-  );
-
-  app.patch(
-    '/moderation/members/:id',
-    defineMemberRoute(
-      {
-        summary: 'Sets or clears a member’s official flag',
-        body: Type.Object({isOfficial: Type.Boolean()}),
-      },
-      ({scope, params, body}) =>
-        setOfficialFlag(scope, params.id, body.isOfficial),
-    ),
-  );
 }
 
 function registerLogRoutes(app) {

@@ -5,6 +5,7 @@ import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
 import SegmentedTabs from '../../components/SegmentedTabs';
 import {selectAccount} from '../../store/session/slice';
+import LibraryTab from './library/LibraryTab';
 import MembersTab from './members/MembersTab';
 import ModerationLog from './ModerationLog';
 import ReportsTab from './reports/ReportsTab';
@@ -12,6 +13,7 @@ import ReportsTab from './reports/ReportsTab';
 const TABS = [
   {key: 'reports', label: 'Reports', Content: ReportsTab},
   {key: 'members', label: 'Members', Content: MembersTab},
+  {key: 'library', label: 'Library', Content: LibraryTab},
   {key: 'log', label: 'Log', Content: ModerationLog},
 ];
 
