@@ -1,1 +1,5 @@
-export default [];
+import ScentDnaScreen from './ScentDnaScreen';
+
+export default [
+  {name: 'ScentDna', component: ScentDnaScreen, path: 'scent-dna'},
+];

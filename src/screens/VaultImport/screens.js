@@ -1,1 +1,5 @@
-export default [];
+import VaultImportScreen from './VaultImportScreen';
+
+export default [
+  {name: 'VaultImport', component: VaultImportScreen, path: 'import'},
+];
