@@ -4,7 +4,7 @@ import {computeCosine} from './dimensions.js';
 import {roundMoney} from './money.js';
 
 export const MIN_MATCH_PCT = 60;
-export const MAX_DUPE_COUNT = 20;
+const MAX_DUPE_COUNT = 20;
 export const FREE_DUPE_COUNT = 3;
 export const SAVINGS_SIZE_ML = 100;
 
@@ -14,7 +14,7 @@ export function listShared(valuesA, valuesB) {
 }
 
 /** Not symmetric: shared accords count as a fraction of the original's. */
-export function computeMatchPct(original, candidate) {
+function computeMatchPct(original, candidate) {
   const sharedCount = listShared(original.accords, candidate.accords).length;
   const accordFactor =
     0.5 + (0.5 * sharedCount) / Math.max(original.accords.length, 1);
@@ -23,7 +23,7 @@ export function computeMatchPct(original, candidate) {
   );
 }
 
-export function computeSavings(original, candidate) {
+function computeSavings(original, candidate) {
   return roundMoney(
     Big(original.retailPricePerMl)
       .minus(candidate.retailPricePerMl)

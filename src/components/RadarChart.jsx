@@ -5,12 +5,14 @@ import Svg, {Line, Polygon, Text as SvgText} from 'react-native-svg';
 import {colors, fonts, spacing} from '../theme';
 import Text from './Text';
 
-const WIDTH = 340;
+const WIDTH = 348;
 const HEIGHT = 264;
 const RADIUS = 102;
-const LABEL_DISTANCE = 1.1;
+const LABEL_DISTANCE = 1.12;
 const LABEL_FONT_SIZE = 12;
-const RING_VALUES = [0.25, 0.5, 0.75, 1];
+// Zero is a small ring, not the centre, so that a sparse profile keeps an area.
+const ZERO_RADIUS = 14;
+const RING_VALUES = [0, 0.25, 0.5, 0.75, 1];
 // The dash tells the two series apart without colour.
 const SERIES_STYLES = [
   {stroke: colors.primary, fill: colors.primary, fillOpacity: 0.18},
@@ -24,9 +26,10 @@ const SERIES_STYLES = [
 
 function getPoint(dimensionIndex, value) {
   const angle = (2 * Math.PI * dimensionIndex) / DIMENSIONS.length;
+  const radius = ZERO_RADIUS + (RADIUS - ZERO_RADIUS) * value;
   return {
-    x: Math.round(10 * RADIUS * value * Math.sin(angle)) / 10,
-    y: Math.round(-10 * RADIUS * value * Math.cos(angle)) / 10,
+    x: Math.round(10 * radius * Math.sin(angle)) / 10,
+    y: Math.round(-10 * radius * Math.cos(angle)) / 10,
   };
 }
 

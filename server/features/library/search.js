@@ -67,7 +67,7 @@ function scoreEntry(entry, {words, requiredWords, typedTerms}) {
   const {fragrance, rank, nameSpellings, houseTerms} = entry;
   const isTyped = terms => terms.some(term => typedTerms.has(term));
   const typedShare =
-    nameSpellings.filter(isTyped).length / nameSpellings.length;
+    nameSpellings.filter(isTyped).length / (nameSpellings.length || 1);
   const hasFullName = typedShare === 1;
   const hasHouse = isTyped(houseTerms);
   const hasEveryWord = requiredWords.every(word =>

@@ -9,14 +9,16 @@ import {listSynonyms, STOP_WORDS} from './searchVocabulary.js';
 /** What each way of matching a token costs, in steps of popularity. */
 export const COSTS = {
   exact: 0,
-  synonym: 2.2,
-  prefix: 2.2,
+  synonym: 2.5,
+  prefix: 1,
   missingOptional: 5,
   typo: 20,
   missingRequired: 60,
 };
 
 const KIND_TERMS = {candle: ['candle'], home: ['home', 'diffuser']};
+// "2" would match every year, and "parfum" every house named "Parfums".
+const NEVER_A_PREFIX = /^(\d+|parfum)$/;
 const MIN_LENGTH_FOR_ONE_TYPO = 4;
 const MIN_LENGTH_FOR_TWO_TYPOS = 7;
 
@@ -38,35 +40,49 @@ function listNameSpellings(nameTokens, houseTokens) {
   );
 }
 
-function listTerms(phrase) {
-  const tokens = tokenizeName(phrase);
+function listTerms(tokens) {
   return [...tokens, ...joinAdjacentTokens(tokens), tokens.join('')];
 }
 
-function createEntry(fragrance, rank) {
-  const {name, house, houseAliases, concentration, year, kind} = fragrance;
-  const houseTerms = [house, ...houseAliases].flatMap(listTerms);
+function analyzeHouse({house, houseAliases}) {
+  const phrases = [house, ...houseAliases].map(tokenizeName);
+  const terms = [...new Set(phrases.flatMap(listTerms))];
   return {
-    fragrance,
-    rank,
-    houseTerms: houseTerms.filter(term => !STOP_WORDS.has(term)),
-    nameSpellings: listNameSpellings(tokenizeName(name), tokenizeName(house)),
-    terms: new Set([
-      ...houseTerms,
-      ...[name, ...fragrance.labelKeywords].flatMap(listTerms),
-      ...tokenizeName([concentration, year].join(' ')),
-      ...(KIND_TERMS[kind] ?? []),
-    ]),
+    tokens: phrases[0],
+    terms,
+    distinctiveTerms: terms.filter(term => !STOP_WORDS.has(term)),
   };
+}
+
+function listDetailTerms({labelKeywords, concentration, year, kind}) {
+  return [
+    ...labelKeywords.map(tokenizeName).flatMap(listTerms),
+    concentration?.toLowerCase(),
+    year?.toString(),
+    ...(KIND_TERMS[kind] ?? []),
+  ];
 }
 
 /** An inverted index, from each term to the entries that have it. */
 export const getSearchIndex = memoizePerCatalog(catalog => {
   const index = new SearchableMap();
+  const housesById = new Map();
   for (const [rank, fragrance] of rankFragrances(catalog).entries()) {
-    const {terms, ...entry} = createEntry(fragrance, rank);
-    terms.delete('');
-    for (const term of terms) {
+    const house = housesById.get(fragrance.houseId) ?? analyzeHouse(fragrance);
+    housesById.set(fragrance.houseId, house);
+    const nameTokens = tokenizeName(fragrance.name);
+    const entry = {
+      fragrance,
+      rank,
+      houseTerms: house.distinctiveTerms,
+      nameSpellings: listNameSpellings(nameTokens, house.tokens),
+    };
+    const terms = [
+      ...house.terms,
+      ...listTerms(nameTokens),
+      ...listDetailTerms(fragrance),
+    ];
+    for (const term of new Set(terms.filter(Boolean))) {
       index.fetch(term, () => []).push(entry);
     }
   }
@@ -116,8 +132,7 @@ export function findTermMatches(index, token, joinedTokens) {
     ...spellings.map(term => ({term, cost: COSTS.exact})),
     ...listSynonyms(token).map(term => ({term, cost: COSTS.synonym})),
     ...spellings
-      // "2" would be the start of every year.
-      .filter(spelling => /\D/.test(spelling))
+      .filter(spelling => !NEVER_A_PREFIX.test(spelling))
       .flatMap(prefix => [...index.atPrefix(prefix).keys()])
       .map(term => ({term, cost: COSTS.prefix, isPartial: true})),
     ...findTypoMatches(index, token),

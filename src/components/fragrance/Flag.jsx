@@ -6,10 +6,10 @@ import Text from '../Text';
 
 const HEIGHT = 22;
 
-/** A notched label on a tile's top left corner. `color` is a key of `colors`. */
-export default function Flag({label, color = 'primary'}) {
+/** A notched label on a tile's left edge. `color` is a key of `colors`. */
+export default function Flag({label, color = 'primary', isAtBottom = false}) {
   return (
-    <View style={styles.flag}>
+    <View style={[styles.flag, isAtBottom ? styles.bottom : styles.top]}>
       <View style={[styles.body, {backgroundColor: colors[color]}]}>
         <Text variant="eyebrow" color="textInverse" maxFontSizeMultiplier={1.3}>
           {label}
@@ -23,7 +23,9 @@ export default function Flag({label, color = 'primary'}) {
 }
 
 const styles = StyleSheet.create({
-  flag: {position: 'absolute', top: spacing.sm, left: 0, flexDirection: 'row'},
+  flag: {position: 'absolute', left: 0, flexDirection: 'row'},
+  top: {top: spacing.sm},
+  bottom: {bottom: 0},
   body: {
     height: HEIGHT,
     justifyContent: 'center',

@@ -1,4 +1,7 @@
+import {StyleSheet, View} from 'react-native';
+
 import {useSearchText} from '../../hooks/useSearchText';
+import {colors} from '../../theme';
 import FullScreenOverlay from '../FullScreenOverlay';
 import OfflineBanner from '../OfflineBanner';
 import SearchHeader from '../SearchHeader';
@@ -23,11 +26,10 @@ function PickerContent({initialText, renderFooter, onPick, onClose}) {
         onBack={onClose}
       />
       <OfflineBanner />
-      <FragranceSearchResults
-        searchText={searchText}
-        onPress={handlePick}
-        footer={renderFooter?.(searchText)}
-      />
+      <FragranceSearchResults searchText={searchText} onPress={handlePick} />
+      {renderFooter && (
+        <View style={styles.footer}>{renderFooter(searchText)}</View>
+      )}
     </>
   );
 }
@@ -35,7 +37,7 @@ function PickerContent({initialText, renderFooter, onPick, onClose}) {
 /**
  * The library search of the Composer, the Vault and the Dupe Finder. Mount it
  * to open it. A choice calls `onClose`, then `onPick(fragrance)`.
- * @param renderFooter `searchText => element`, shown under the results.
+ * @param renderFooter `searchText => element`, fixed under the results in every state.
  */
 export default function FragrancePicker(props) {
   return (
@@ -44,3 +46,7 @@ export default function FragrancePicker(props) {
     </FullScreenOverlay>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: {borderTopWidth: 1, borderTopColor: colors.divider},
+});

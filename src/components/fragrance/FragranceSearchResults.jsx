@@ -5,11 +5,8 @@ import PagedList from '../PagedList';
 import RowSkeleton from '../skeleton/RowSkeleton';
 import FragranceRow from './FragranceRow';
 
-/**
- * Lists matches for `searchText`, or popular fragrances while it is empty.
- * @param footer Shown under the results, also when there are none.
- */
-export default function FragranceSearchResults({searchText, onPress, footer}) {
+/** Lists matches for `searchText`, or popular fragrances while it is empty. */
+export default function FragranceSearchResults({searchText, onPress}) {
   const searchQuery = useSearchFragrancesQuery(searchText, {skip: !searchText});
   const popularQuery = useListPopularFragrancesQuery(undefined, {
     skip: Boolean(searchText),
@@ -21,16 +18,12 @@ export default function FragranceSearchResults({searchText, onPress, footer}) {
         <FragranceRow fragrance={item} onPress={onPress} />
       )}
       skeleton={<RowSkeleton hasRoundImage={false} />}
-      endOfList={footer}
       emptyState={
-        <>
-          <EmptyState
-            icon="magnify"
-            title="No fragrances found"
-            message="Try the house and one word of the name."
-          />
-          {footer}
-        </>
+        <EmptyState
+          icon="magnify"
+          title="No fragrances found"
+          message="Try the house and one word of the name."
+        />
       }
     />
   );

@@ -11,7 +11,7 @@ import Touchable from '../../components/Touchable';
 import {colors, spacing} from '../../theme';
 import KnownAlternativeBadge from './KnownAlternativeBadge';
 
-const TILE_SIZE = 108;
+const TILE_SIZE = 112;
 
 /** `matchPct` and `savings` are undefined for a free member. */
 function DupeCard({dupe, onPress}) {
@@ -20,7 +20,9 @@ function DupeCard({dupe, onPress}) {
   return (
     <Touchable onPress={() => onPress(fragrance)} style={styles.card}>
       <FragranceTile fragrance={fragrance} size={TILE_SIZE}>
-        {matchPct !== undefined && <Flag label={`${matchPct}%`} />}
+        {matchPct !== undefined && (
+          <Flag label={`${matchPct}% match`} isAtBottom />
+        )}
       </FragranceTile>
       <View style={styles.texts}>
         <Text variant="eyebrow" color="textSecondary" numberOfLines={1}>

@@ -31,7 +31,7 @@ function ResultsHeader({original}) {
       />
       <Section
         title="Closest matches"
-        subtitle={`Up to its estimated ${formatRetailPrice(original)}`}
+        subtitle={`At or under its estimated ${formatRetailPrice(original)}`}
       />
     </View>
   );
