@@ -1,3 +1,5 @@
+import {DOCUMENT_TITLES} from '@spritzfolk/rules/documents';
+
 import {buildContactDocument} from './texts/contact.js';
 import {buildDeletionDocument} from './texts/deletion.js';
 import {buildPolicyDocument} from './texts/policy.js';
@@ -16,6 +18,7 @@ const DOCUMENT_BUILDERS = {
 export function buildDocuments({contactEmail}) {
   return Object.entries(DOCUMENT_BUILDERS).map(([slug, buildDocument]) => ({
     slug,
+    title: DOCUMENT_TITLES[slug],
     contactEmail,
     ...buildDocument(contactEmail),
   }));

@@ -9,7 +9,7 @@ import {
 import {sql} from '../../core/database.js';
 import {ApiError, assertValid, InvalidInputError} from '../../core/errors.js';
 import {recordAction} from '../moderation/log.js';
-import {findOrCreateHouseId} from './houses.js';
+import {findOrCreateHouseId, respellHouse} from './houses.js';
 import {buildSlug, findUnusedId} from './slugs.js';
 import {readEntry, readUnmergedEntry} from './transactions.js';
 
@@ -105,12 +105,18 @@ export async function addEntry(scope, input) {
 }
 
 export async function editEntry(scope, fragranceId, input) {
-  await readUnmergedEntry(scope.db, fragranceId);
+  const storedEntry = await readUnmergedEntry(scope.db, fragranceId);
   const entry = await prepareEntry(scope, input);
   if (entry.alternativeTo.includes(fragranceId)) {
     throw new InvalidInputError(
       'A fragrance can’t be an alternative to itself.',
     );
+  }
+  if (
+    entry.houseId === storedEntry.houseId &&
+    entry.house !== storedEntry.house
+  ) {
+    await respellHouse(scope.db, entry.houseId, entry.house);
   }
   await writeEntry(scope.db, {...entry, id: fragranceId});
   await recordEntryAction(scope, 'edit_fragrance', fragranceId);

@@ -20,3 +20,18 @@ export async function findOrCreateHouseId(db, houseName) {
   );
   return id;
 }
+
+/** Corrects the case, accents or punctuation of a house whose entries are all moderators'. */
+export async function respellHouse(db, houseId, houseName) {
+  const house = await db.queryRow(sql`
+    select name from houses h
+    where id = ${houseId} and not exists (
+      select from fragrances where house_id = h.id and edited_at is null
+    )
+  `);
+  if (house && buildNameKey(house.name) === buildNameKey(houseName)) {
+    await db.execute(
+      sql`update houses set name = ${houseName} where id = ${houseId}`,
+    );
+  }
+}

@@ -20,8 +20,8 @@ export function runLibraryTransaction(scope, callback) {
 /** Follows a merge, which always points straight at an unmerged entry. */
 export async function readEntry(db, fragranceId) {
   const entry = await db.queryRow(sql`
-    select f.id, f.name, h.name as house, f.concentration, f.kind,
-      f.is_retired as "isRetired"
+    select f.id, f.name, h.id as "houseId", h.name as house, f.concentration,
+      f.kind, f.is_retired as "isRetired"
     from fragrances f join houses h on h.id = f.house_id
     where f.id = (select coalesce(merged_into_id, id) from fragrances where id = ${fragranceId})
   `);

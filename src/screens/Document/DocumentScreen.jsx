@@ -1,3 +1,4 @@
+import {DOCUMENT_TITLES} from '@spritzfolk/rules/documents';
 import {Linking, StyleSheet, View} from 'react-native';
 
 import Button from '../../components/Button';
@@ -70,11 +71,12 @@ function DocumentBody({summary, sections, contactEmail}) {
   );
 }
 
-/** Params: `{slug}`: policy, terms, privacy, contact or deletion. */
+/** Params: `{slug}`, a key of `DOCUMENT_TITLES`. */
 export default function DocumentScreen({route}) {
-  const query = useGetDocumentQuery(route.params.slug);
+  const {slug} = route.params;
+  const query = useGetDocumentQuery(slug);
   return (
-    <Screen title={query.currentData?.title} isScrollable>
+    <Screen title={DOCUMENT_TITLES[slug]} isScrollable>
       <QueryBoundary query={query} skeleton={<DocumentSkeleton />}>
         {document => <DocumentBody {...document} />}
       </QueryBoundary>

@@ -148,7 +148,7 @@ describe('documents', () => {
 
   test('the policy opens during Profile setup', async () => {
     await renderApp(await signIn(fakeApi, 'newcomer@example.com'));
-    await tap('link', /policy/i);
+    await tapButton('Read the community policy');
     expect(await screen.findByText('No sales or swaps')).toBeOnTheScreen();
   });
 

@@ -74,6 +74,18 @@ describe('entries', () => {
     assert.equal((await getFragrance(id)).house, 'Hermès');
   });
 
+  test('an edit corrects the spelling of a house that a moderator added', async () => {
+    const id = await addEntry({house: 'maison etoile'});
+    await editEntry(id, {house: 'Maison Étoile'});
+    assert.equal((await getFragrance(id)).house, 'Maison Étoile');
+  });
+
+  test('an edit does not respell a house of the data files', async () => {
+    const id = await addEntry({house: 'Chanel'});
+    await editEntry(id, {house: 'CHANEL'});
+    assert.equal((await getFragrance(id)).house, 'Chanel');
+  });
+
   test('names in another script get distinct ids', async () => {
     const ids = [await addEntry({name: 'عود'}), await addEntry({name: 'مسك'})];
     assert.deepEqual(ids, ['test-house-entry-edp', 'test-house-entry-edp-2']);

@@ -1,6 +1,5 @@
 export function buildContactDocument(contactEmail) {
   return {
-    title: 'Contact',
     summary: `Write to ${contactEmail}, and include your handle if you have one. We never ask for your sign-in code.`,
     sections: [
       {

@@ -1,6 +1,5 @@
 export function buildDeletionDocument(contactEmail) {
   return {
-    title: 'Deleting your account',
     summary:
       'You can delete your Spritzfolk account at any time. It can’t be undone.',
     sections: [

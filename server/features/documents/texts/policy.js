@@ -1,6 +1,5 @@
 export function buildPolicyDocument(contactEmail) {
   return {
-    title: 'Community policy',
     summary:
       'Spritzfolk is a place to talk about fragrance. These rules cover posts, replies, photos, videos and profiles.',
     sections: [

@@ -1,6 +1,5 @@
 export function buildPrivacyDocument(contactEmail) {
   return {
-    title: 'Privacy notice',
     summary:
       'We keep what the app needs to work. Spritzfolk has no adverts and no trackers, and we don’t sell your data.',
     sections: [
@@ -27,7 +26,7 @@ export function buildPrivacyDocument(contactEmail) {
         heading: 'Photos and the camera',
         paragraphs: [
           'The app uses the camera and your photos only when you choose to. We remove location and camera details from photos and videos before we publish them.',
-          'A label photo is read on our own server and isn’t kept. We keep which fragrances it matched, and how many scans you’ve used.',
+          'A label photo is read on our own server and isn’t kept. We briefly keep which fragrances it matched, and we count the free scans you use.',
         ],
       },
       {

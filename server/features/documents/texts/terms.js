@@ -1,6 +1,5 @@
 export function buildTermsDocument(contactEmail) {
   return {
-    title: 'Terms of use',
     summary:
       'By using Spritzfolk you agree to these terms and to the community policy.',
     sections: [

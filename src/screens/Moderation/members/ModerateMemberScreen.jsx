@@ -1,17 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import ConfirmDialog from '../../../components/ConfirmDialog';
 import ListRow from '../../../components/ListRow';
-import Notice from '../../../components/Notice';
 import QueryBoundary from '../../../components/QueryBoundary';
 import Screen from '../../../components/Screen';
 import Section from '../../../components/Section';
 import RowSkeleton from '../../../components/skeleton/RowSkeleton';
 import SwitchRow from '../../../components/SwitchRow';
-import Text from '../../../components/Text';
-import {formatCount, formatDate, pluralize} from '../../../format';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {
   useGetModeratedMemberQuery,
@@ -20,7 +17,7 @@ import {
 } from '../../../queries/moderation';
 import {spacing} from '../../../theme';
 import ModerationLog from '../ModerationLog';
-import ModeratedMemberRow from './ModeratedMemberRow';
+import MemberSummary from './MemberSummary';
 import SuspendSheet from './SuspendSheet';
 
 function OfficialFlagRow({member}) {
@@ -79,24 +76,10 @@ function SuspensionRow({member}) {
 
 function MemberControls({member}) {
   const navigation = useNavigation();
-  const {id: userId, handle, bio, followerCount, isSuspended} = member;
+  const {id: userId, handle, isSuspended} = member;
   return (
     <>
-      <ModeratedMemberRow member={member} />
-      <View style={styles.details}>
-        {bio !== '' && <Text>{bio}</Text>}
-        <Text variant="detail" color="textSecondary">
-          Joined {formatDate(member.createdAt)} · {formatCount(followerCount)}{' '}
-          {pluralize(followerCount, 'follower')}
-        </Text>
-        {isSuspended && (
-          <Notice
-            isError
-            icon="account-cancel-outline"
-            message="This member can’t sign in, and their profile and posts are hidden."
-          />
-        )}
-      </View>
+      <MemberSummary member={member} />
       {!isSuspended && (
         <ListRow
           label="View profile"
@@ -132,10 +115,5 @@ export default function ModerateMemberScreen({route}) {
 }
 
 const styles = StyleSheet.create({
-  details: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.gutter,
-    paddingBottom: spacing.md,
-  },
   history: {paddingTop: spacing.section, paddingBottom: spacing.xs},
 });

@@ -15,8 +15,8 @@ export default function SuspendSheet({member, initialReason, onClose}) {
 
   return (
     <ReasonSheet
-      title={`Suspend @${member.handle}?`}
-      message="They’re signed out and hidden from everyone until you reinstate them."
+      title="Suspend this member?"
+      message={`@${member.handle} will be signed out, and hidden from everyone until reinstated.`}
       labelsByReason={VIOLATIONS}
       initialReason={initialReason}
       confirmLabel="Suspend member"
