@@ -5,6 +5,7 @@ import App from '../../App';
 import {name as appName} from '../../app.json';
 import {nativePieces} from '../../src/device/native';
 import {createNotificationPresenter} from '../../src/device/native/notifications';
+import {createLocalBilling} from '../device/localBilling';
 import {createLocalPush} from '../device/localPush';
 
 // The default is the server of `npm run dev`.
@@ -14,7 +15,7 @@ const serverUrl = process.env.SPRITZFOLK_SERVER_URL ?? 'http://127.0.0.1:4000';
 const device = {
   ...nativePieces,
   serverUrl,
-  billing: null,
+  billing: createLocalBilling({serverUrl}),
   push: createLocalPush({serverUrl, presenter: createNotificationPresenter()}),
 };
 

@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -13,6 +13,7 @@ import {useBottomInsetStyle} from '../hooks/useBottomInsetStyle';
 import {colors, radii, spacing} from '../theme';
 import IconButton from './IconButton';
 import Overlay from './Overlay';
+import SheetScrollView from './SheetScrollView';
 import Text from './Text';
 
 const SLIDE_TIMING = {duration: 300};
@@ -64,12 +65,9 @@ function SheetContent({title, onClose, footer, contentStyle, children}) {
           </View>
         </View>
       </GestureDetector>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        alwaysBounceVertical={false}
-        contentContainerStyle={[styles.content, contentStyle]}>
+      <SheetScrollView contentContainerStyle={[styles.content, contentStyle]}>
         {children}
-      </ScrollView>
+      </SheetScrollView>
       {footer && <View style={styles.footer}>{footer}</View>}
     </Animated.View>
   );

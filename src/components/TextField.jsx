@@ -1,7 +1,7 @@
-import {useEffect} from 'react';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {TextInput} from 'react-native-paper';
 
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {spacing} from '../theme';
 import Text from './Text';
 
@@ -15,13 +15,7 @@ export default function TextField({
   ...props
 }) {
   const message = errorMessage || hint;
-
-  // VoiceOver has no live regions.
-  useEffect(() => {
-    if (errorMessage) {
-      AccessibilityInfo.announceForAccessibility(errorMessage);
-    }
-  }, [errorMessage]);
+  useAnnouncement(errorMessage);
 
   return (
     <View style={[styles.field, style]}>

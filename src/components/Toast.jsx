@@ -1,10 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect} from 'react';
-import {AccessibilityInfo} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import {Snackbar} from 'react-native-paper';
 import {useDispatch, useSelector} from 'react-redux';
 
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {selectToast, toastDismissed} from '../store/toast/slice';
 
 const DURATION_MS = 4000;
@@ -19,13 +18,7 @@ export default function Toast() {
   const keyboardHeight = useKeyboardState(state =>
     state.isVisible ? state.height : 0,
   );
-
-  // VoiceOver has no live regions.
-  useEffect(() => {
-    if (toast) {
-      AccessibilityInfo.announceForAccessibility(toast.message);
-    }
-  }, [toast]);
+  useAnnouncement(toast?.message);
 
   if (!toast) {
     return null;
