@@ -1,1 +1,3 @@
-export default [];
+import CameraScanScreen from './CameraScanScreen';
+
+export default [{name: 'CameraScan', component: CameraScanScreen}];
