@@ -70,8 +70,8 @@ function buildBottle(fragrance, index, status) {
     fragranceId: fragrance.id,
     status,
     fillPct: isWish ? 100 : pickCyclic(FILL_LEVELS, index),
-    purchasePrice: isWish ? null : Math.round(salePrice),
-    isFavorite: index % 4 === 1,
+    purchasePrice: isWish || !salePrice ? null : Math.ceil(salePrice),
+    isFavorite: index % 4 === 1 && container.format === 'bottle',
     notes: index % 5 === 1 ? 'A blind buy that worked out.' : '',
     createdAt: subDays(new Date(), computeAgeDays(index)).toISOString(),
   };

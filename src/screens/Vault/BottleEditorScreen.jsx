@@ -9,6 +9,7 @@ import DiscardChangesGuard from '../../components/DiscardChangesGuard';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import {useRequireFreeSlot} from '../../hooks/useAddToVault';
+import {useForm} from '../../hooks/useForm';
 import {useToast} from '../../hooks/useToast';
 import {addBottles, updateBottle} from '../../store/vault/actions';
 import {
@@ -24,7 +25,6 @@ import {
   parseFormValues,
   pickBottleChanges,
 } from './editor/bottleForm';
-import {useForm} from './editor/useForm';
 import MissingBottle from './MissingBottle';
 import {VaultScreenBoundary} from './VaultBoundary';
 

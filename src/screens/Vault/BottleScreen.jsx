@@ -1,7 +1,5 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
-import {format} from 'date-fns/format';
-import {parseISO} from 'date-fns/parseISO';
 import {memo, useEffect, useRef} from 'react';
 import {useSelector} from 'react-redux';
 
@@ -11,6 +9,7 @@ import {selectBottle} from '../../store/vault/selectors';
 import BottleActionBar from './bottle/BottleActionBar';
 import BottleActions from './bottle/BottleActions';
 import BottleDetails from './bottle/BottleDetails';
+import {formatFullDay} from './captions';
 import {useSyncWhileFocused, useToday} from './hooks';
 import MissingBottle from './MissingBottle';
 import {VaultScreenBoundary} from './VaultBoundary';
@@ -26,7 +25,7 @@ const WearRow = memo(function WearRow({wear, isReadOnly}) {
     });
   return (
     <ListRow
-      label={format(parseISO(wear.date), 'EEE d MMM yyyy')}
+      label={formatFullDay(wear.date)}
       description={wear.note}
       {...(isReadOnly ? {accessory: null} : {onPress: openEditor})}
     />

@@ -10,26 +10,29 @@ import {StyleSheet} from 'react-native';
 import {useDispatch, useStore} from 'react-redux';
 
 import Button from '../../components/Button';
+import {
+  MultipleChoiceField,
+  SingleChoiceField,
+} from '../../components/ChoiceFields';
 import DiscardChangesGuard from '../../components/DiscardChangesGuard';
 import {formatScentList} from '../../components/fragrance/captions';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import SwitchRow from '../../components/SwitchRow';
 import TextField from '../../components/TextField';
+import {useForm} from '../../hooks/useForm';
 import {useToast} from '../../hooks/useToast';
 import {
   createPrivateFragrance,
   updatePrivateFragrance,
 } from '../../store/vault/actions';
 import {selectVaultFragrance} from '../../store/vault/selectors';
-import {MultipleChoiceField, SingleChoiceField} from './ChoiceFields';
 import {pickChangedFields} from './editor/bottleForm';
 import {
   createFormValues,
   parseFormValues,
   PRICED_SIZE_ML,
 } from './editor/privateFragranceForm';
-import {useForm} from './editor/useForm';
 
 const KIND_OPTIONS = KINDS.map(kind => [
   kind,

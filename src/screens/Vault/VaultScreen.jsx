@@ -3,6 +3,7 @@ import {useCallback, useDeferredValue, useState} from 'react';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import SearchHeader from '../../components/SearchHeader';
+import ExportSheet from '../VaultImport/ExportSheet';
 import {useSyncWhileFocused} from './hooks';
 import Shelf from './shelf/Shelf';
 import {DEFAULT_VIEW} from './shelf/shelfView';
@@ -12,6 +13,7 @@ import VaultBoundary from './VaultBoundary';
 export default function VaultScreen() {
   useSyncWhileFocused();
   const [isSearching, setIsSearching] = useState(false);
+  const [isExporting, setIsExporting] = useState(false);
   const [view, setView] = useState(DEFAULT_VIEW);
   // Typing stays responsive while a large shelf is filtered.
   const deferredView = useDeferredValue(view);
@@ -44,6 +46,11 @@ export default function VaultScreen() {
             label="Search your Vault"
             onPress={() => setIsSearching(true)}
           />
+          <IconButton
+            icon="tray-arrow-up"
+            label="Export"
+            onPress={() => setIsExporting(true)}
+          />
         </>
       }>
       <VaultBoundary>
@@ -52,6 +59,7 @@ export default function VaultScreen() {
           hasOverview={!isSearching}
           onChangeView={changeView}
         />
+        {isExporting && <ExportSheet onClose={() => setIsExporting(false)} />}
       </VaultBoundary>
     </Screen>
   );

@@ -8,13 +8,15 @@ import Button from '../../components/Button';
 import DiscardChangesGuard from '../../components/DiscardChangesGuard';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
+import Section from '../../components/Section';
 import TextField from '../../components/TextField';
+import {useForm} from '../../hooks/useForm';
 import {useToast} from '../../hooks/useToast';
 import {deleteWears, saveWears} from '../../store/vault/actions';
 import {selectBottle} from '../../store/vault/selectors';
 import WearCalendar from './bottle/WearCalendar';
+import {formatFullDay} from './captions';
 import {pickChangedFields} from './editor/bottleForm';
-import {useForm} from './editor/useForm';
 import {useToday} from './hooks';
 
 function parseFormValues(values) {
@@ -70,15 +72,19 @@ export default function WearEditorScreen({route}) {
       }
       isScrollable
       footer={<Button label="Save" onPress={handleSave} />}>
-      <WearCalendar
-        selectedDate={form.values.date}
-        today={today}
-        wornDates={new Set(bottle.wears.map(({date}) => date))}
-        onSelect={date => form.setValue('date', date)}
-      />
+      <Section
+        title={formatFullDay(form.values.date)}
+        subtitle={formatFragranceName(bottle.fragrance)}>
+        <WearCalendar
+          selectedDate={form.values.date}
+          today={today}
+          wornDates={new Set(bottle.wears.map(({date}) => date))}
+          onSelect={date => form.setValue('date', date)}
+        />
+      </Section>
       <TextField
         label="Note"
-        hint={`How did ${formatFragranceName(bottle.fragrance)} wear? Optional.`}
+        hint="Sprays, weather, compliments. Optional."
         multiline
         {...form.getInputProps('note')}
       />

@@ -5,6 +5,7 @@ import {
   STATUS_LABELS,
 } from '@spritzfolk/rules/bottles';
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
+import {format} from 'date-fns/format';
 import {parseISO} from 'date-fns/parseISO';
 
 import {formatDate, pluralize} from '../../format';
@@ -18,6 +19,10 @@ export function formatQuantity(count, noun) {
 /** `parseISO` reads a bare date in the local zone, so the day never shifts. */
 export function formatDay(date) {
   return formatDate(parseISO(date));
+}
+
+export function formatFullDay(date) {
+  return format(parseISO(date), 'EEE d MMM yyyy');
 }
 
 export function describeLastWear({wears}, today) {
@@ -34,9 +39,9 @@ export function describeLastWear({wears}, today) {
 
 /** "100 ml · 40%", or "5 ml decant" for one that is not on the shelf. */
 export function describeContents(bottle) {
-  const format = FORMAT_LABELS[bottle.format].toLowerCase();
+  const noun = FORMAT_LABELS[bottle.format].toLowerCase();
   const size = formatSize(bottle.sizeMl);
-  const container = bottle.format === 'bottle' ? size : `${size} ${format}`;
+  const container = bottle.format === 'bottle' ? size : `${size} ${noun}`;
   return isOwned(bottle) ? `${container} · ${bottle.fillPct}%` : container;
 }
 

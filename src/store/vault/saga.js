@@ -1,4 +1,12 @@
-import {all, call, fork, put, select, take} from 'redux-saga/effects';
+import {
+  all,
+  call,
+  fork,
+  put,
+  select,
+  take,
+  takeEvery,
+} from 'redux-saga/effects';
 
 import {tryCall} from '../effects';
 import {accountReceived, selectIsPro} from '../session/slice';
@@ -11,7 +19,9 @@ import {
   restoreFailed,
   restoreRequested,
   vaultRestored,
+  writeRejected,
   writesQueued,
+  writesSettled,
 } from './slice';
 import {runSyncLoop} from './syncSaga';
 import {watchWears} from './wearSaga';
@@ -52,16 +62,30 @@ function* persistVault(vaultStorage) {
   }
 }
 
-function* retryAfterUpgrade() {
-  while (true) {
-    yield take(accountReceived);
-    const needsPro = (yield select(selectRejectedEntries)).some(
-      ({rejection}) => rejection.code === 'pro_required',
-    );
-    if (needsPro && (yield select(selectIsPro))) {
-      yield put(rejectedWritesRetried());
-    }
+function* retryIfUpgraded() {
+  const needsPro = (yield select(selectRejectedEntries)).some(
+    ({rejection}) => rejection.code === 'pro_required',
+  );
+  if (needsPro && (yield select(selectIsPro))) {
+    yield put(rejectedWritesRetried());
   }
+}
+
+function isRejection(action) {
+  return (
+    writeRejected.match(action) ||
+    (writesSettled.match(action) && action.payload.rejections.length > 0)
+  );
+}
+
+// The change is undone on whichever screen is open, so that needs explaining.
+function* announceRejection() {
+  yield put(
+    toastShown({
+      message: 'A change to your Vault wasn’t saved',
+      button: {label: 'See why', screen: 'RejectedChanges'},
+    }),
+  );
 }
 
 export function* watchVault(userId) {
@@ -71,7 +95,8 @@ export function* watchVault(userId) {
     call(persistVault, vaultStorage),
     call(watchLowJuice),
     call(watchWears),
-    call(retryAfterUpgrade),
+    takeEvery(accountReceived, retryIfUpgraded),
+    takeEvery(isRejection, announceRejection),
     call(runSyncLoop),
   ]);
 }

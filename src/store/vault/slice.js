@@ -36,7 +36,10 @@ function storeRecord(recordsById, record) {
 
 function storeFragrances(state, fragrances) {
   for (const fragrance of fragrances) {
-    state.fragrances[fragrance.id] = fragrance;
+    const stored = state.fragrances[fragrance.id];
+    if (!stored || JSON.stringify(stored) !== JSON.stringify(fragrance)) {
+      state.fragrances[fragrance.id] = fragrance;
+    }
   }
 }
 

@@ -7,12 +7,12 @@ import {CURRENCY_NAMES} from '@spritzfolk/rules/money';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {SingleChoiceField} from '../../../components/ChoiceFields';
 import FragranceRow from '../../../components/fragrance/FragranceRow';
 import SwitchRow from '../../../components/SwitchRow';
 import Text from '../../../components/Text';
 import TextField from '../../../components/TextField';
 import {spacing} from '../../../theme';
-import {SingleChoiceField} from '../ChoiceFields';
 import VaultFragrancePicker from '../VaultFragrancePicker';
 import FillField from './FillField';
 import SizeField from './SizeField';

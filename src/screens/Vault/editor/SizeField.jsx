@@ -2,9 +2,9 @@ import {formatSize} from '@spritzfolk/rules/bottles';
 import {StyleSheet, View} from 'react-native';
 
 import Chip, {ChipGroup} from '../../../components/Chip';
+import {SingleChoiceField} from '../../../components/ChoiceFields';
 import TextField from '../../../components/TextField';
 import {spacing} from '../../../theme';
-import {SingleChoiceField} from '../ChoiceFields';
 
 const UNIT_OPTIONS = [
   ['ml', 'ml'],
@@ -36,12 +36,15 @@ export default function SizeField({form}) {
           style={styles.input}
           {...getInputProps('size')}
         />
-        <SingleChoiceField
-          label="Unit"
-          options={UNIT_OPTIONS}
-          value={values.sizeUnit}
-          onChange={unit => setValue('sizeUnit', unit)}
-        />
+        <View style={styles.unit}>
+          <SingleChoiceField
+            label="Unit"
+            isLabelHidden
+            options={UNIT_OPTIONS}
+            value={values.sizeUnit}
+            onChange={unit => setValue('sizeUnit', unit)}
+          />
+        </View>
       </View>
       <ChipGroup>
         {COMMON_SIZES_ML[values.format].map(sizeMl => (
@@ -60,4 +63,6 @@ const styles = StyleSheet.create({
   field: {gap: spacing.sm},
   row: {flexDirection: 'row', gap: spacing.md},
   input: {flex: 1},
+  // Level with the input, under its label.
+  unit: {paddingTop: spacing.xl},
 });

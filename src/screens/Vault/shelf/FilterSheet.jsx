@@ -1,10 +1,10 @@
 import {StyleSheet, View} from 'react-native';
 
 import Button from '../../../components/Button';
+import {MultipleChoiceField} from '../../../components/ChoiceFields';
 import Sheet from '../../../components/Sheet';
 import {spacing} from '../../../theme';
 import {formatQuantity} from '../captions';
-import {MultipleChoiceField} from '../ChoiceFields';
 import {FILTER_GROUPS} from './shelfView';
 
 /** Choices apply at once, so the button can say how many bottles match. */

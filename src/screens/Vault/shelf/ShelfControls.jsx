@@ -5,9 +5,7 @@ import ActionSheet from '../../../components/ActionSheet';
 import Chip from '../../../components/Chip';
 import Icon from '../../../components/Icon';
 import SegmentedTabs from '../../../components/SegmentedTabs';
-import Text from '../../../components/Text';
 import {spacing} from '../../../theme';
-import {formatQuantity} from '../captions';
 import FilterSheet from './FilterSheet';
 import {SHELVES, SORTS} from './shelfView';
 
@@ -27,30 +25,23 @@ export default function ShelfControls({view, matchCount, onChange}) {
         selectedKey={view.shelfKey}
         onSelect={shelfKey => onChange({shelfKey})}
       />
-      <View style={styles.row}>
-        <View style={styles.sortChip}>
+      {(matchCount > 0 || filterCount > 0) && (
+        <View style={styles.row}>
+          <View style={styles.sortChip}>
+            <Chip
+              label={sortLabel}
+              aria-label={`Sort: ${sortLabel}`}
+              icon="sort"
+              onPress={() => setOpenSheet('sort')}
+            />
+          </View>
           <Chip
-            label={sortLabel}
-            aria-label={`Sort: ${sortLabel}`}
-            icon="sort"
-            onPress={() => setOpenSheet('sort')}
+            label={filterCount > 0 ? `Filter (${filterCount})` : 'Filter'}
+            icon={filterCount > 0 ? 'filter' : 'filter-outline'}
+            onPress={() => setOpenSheet('filter')}
           />
         </View>
-        <Chip
-          label={filterCount > 0 ? `Filter (${filterCount})` : 'Filter'}
-          icon={filterCount > 0 ? 'filter' : 'filter-outline'}
-          onPress={() => setOpenSheet('filter')}
-        />
-        <Text
-          variant="caption"
-          color="textSecondary"
-          align="right"
-          aria-label={formatQuantity(matchCount, 'bottle')}
-          role="status"
-          style={styles.count}>
-          {matchCount}
-        </Text>
-      </View>
+      )}
       {openSheet === 'sort' && (
         <ActionSheet
           title="Sort by"
@@ -76,7 +67,6 @@ export default function ShelfControls({view, matchCount, onChange}) {
 
 const styles = StyleSheet.create({
   controls: {gap: spacing.md},
-  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  row: {flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm},
   sortChip: {flexShrink: 1},
-  count: {flexGrow: 1, flexShrink: 0},
 });

@@ -92,7 +92,7 @@ export default function ValueSummary() {
               : `${bottleCount} of ${FREE_BOTTLE_LIMIT} free bottles`}
           </Text>
         </View>
-        <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
+        <Text variant="display" maxFontSizeMultiplier={1.2}>
           {formatMoney(totalValue)}
         </Text>
         <Text variant="caption" color="textSecondary">

@@ -1,25 +1,32 @@
 import {StyleSheet, View} from 'react-native';
 
-import Chip, {ChipGroup} from '../../components/Chip';
-import Text from '../../components/Text';
-import {capitalize} from '../../format';
-import {spacing} from '../../theme';
+import Chip, {ChipGroup} from './Chip';
+import Text from './Text';
+import {capitalize} from '../format';
+import {spacing} from '../theme';
 
-function ChipField({label, role, hint, errorMessage, children}) {
+function FieldHeader({label, hint, errorMessage}) {
   const message = errorMessage || hint;
   return (
+    <View>
+      <Text variant="label">{label}</Text>
+      {Boolean(message) && (
+        <Text
+          variant="caption"
+          color={errorMessage ? 'danger' : 'textSecondary'}
+          aria-live="polite">
+          {message}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** A labelled group of chips. `errorMessage` replaces `hint`. */
+export function ChipField({label, role, isLabelHidden, children, ...messages}) {
+  return (
     <View style={styles.field}>
-      <View>
-        <Text variant="label">{label}</Text>
-        {Boolean(message) && (
-          <Text
-            variant="caption"
-            color={errorMessage ? 'danger' : 'textSecondary'}
-            aria-live="polite">
-            {message}
-          </Text>
-        )}
-      </View>
+      {!isLabelHidden && <FieldHeader label={label} {...messages} />}
       <ChipGroup role={role} aria-label={label}>
         {children}
       </ChipGroup>
