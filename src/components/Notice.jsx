@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {colors, radii, spacing} from '../theme';
 import Icon from './Icon';
 import Text from './Text';
@@ -12,12 +13,13 @@ export default function Notice({
   style,
   children,
 }) {
+  useAnnouncement(isError ? message : null);
   const color = isError ? 'danger' : 'primary';
   const defaultIcon = isError ? 'alert-circle-outline' : 'information-outline';
   return (
     <View
       role={isError ? 'alert' : undefined}
-      aria-live="polite"
+      aria-live={isError ? 'off' : 'polite'}
       style={[styles.notice, isError && styles.error, style]}>
       <Icon name={icon ?? defaultIcon} size={20} color={color} />
       <View style={styles.content}>
