@@ -1,5 +1,5 @@
 export const MAX_SHEET_ROWS = 5000;
-export const MAX_SHEET_BYTES = 10 * 1024 * 1024;
+export const MAX_SHEET_BYTES = 5 * 1024 * 1024;
 
 /** An export writes this in place of a private fragrance's id. */
 export const PRIVATE_FRAGRANCE_MARKER = 'private';

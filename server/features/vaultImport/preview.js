@@ -18,7 +18,7 @@ import {
   fillGroupedHouses,
   isFragranceRecord,
 } from './sheet/records.js';
-import {readTable, TooManyRowsError} from './sheet/table.js';
+import {TooManyRowsError} from './sheet/table.js';
 import {detectUnits} from './sheet/units.js';
 import {identifyWrittenRecord} from './writtenRecords.js';
 
@@ -94,10 +94,9 @@ function previewRecord(record, context) {
   };
 }
 
-/** Reads a member's sheet and matches its rows to the library. Saves nothing. */
-export async function previewSheet(text, catalog) {
+/** Matches the rows of a `readTable` result to the library. Saves nothing. */
+export async function previewTable(table, catalog) {
   const library = await getLibraryIndex(catalog);
-  const table = readTable(text);
   await yieldToEventLoop();
   const {records, units, ...summary} = readSheet(table, library);
   const rows = [];

@@ -5,9 +5,9 @@ import {MAX_SHEET_BYTES} from '@spritzfolk/rules/sheets';
 import {consumeRateLimit} from '../../core/rateLimits.js';
 import {Type} from '../../core/schemas.js';
 import {receiveFile} from '../../core/uploads.js';
-import {previewSheet} from './preview.js';
+import {previewTable} from './preview.js';
 import {Preview} from './schemas.js';
-import {decodeSheet} from './sheet/table.js';
+import {createSheetReader} from './sheet/reader.js';
 
 const PREVIEWS_PER_MEMBER = {
   name: 'import_previews',
@@ -20,6 +20,11 @@ async function limitPreviewRate({scope}) {
 }
 
 export default async function registerVaultImportRoutes(app) {
+  const reader = createSheetReader();
+  app.addHook('onClose', reader.close);
+  const previewSource = async ({catalog}, source) =>
+    previewTable(await reader.readTable(source), catalog);
+
   app.post('/vault/import/preview', {
     schema: {
       summary:
@@ -30,7 +35,7 @@ export default async function registerVaultImportRoutes(app) {
     onRequest: limitPreviewRate,
     async handler(request) {
       const bytes = await receiveFile(request, MAX_SHEET_BYTES, buffer);
-      return previewSheet(decodeSheet(bytes), request.scope.catalog);
+      return previewSource(request.scope, {bytes});
     },
   });
 
@@ -42,6 +47,6 @@ export default async function registerVaultImportRoutes(app) {
       response: {200: Preview},
     },
     onRequest: limitPreviewRate,
-    handler: ({body, scope}) => previewSheet(body.text, scope.catalog),
+    handler: ({body, scope}) => previewSource(scope, {text: body.text}),
   });
 }

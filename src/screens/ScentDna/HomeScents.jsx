@@ -1,9 +1,9 @@
-import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import FragranceCard from '../../components/fragrance/FragranceCard';
 import {RAIL_CARD_WIDTH} from '../../components/fragrance/FragranceRail';
+import {useOpenFragrance} from '../../components/fragrance/useOpenFragrance';
 import Notice from '../../components/Notice';
 import ProTeaser from '../../components/ProTeaser';
 import QueryBoundary from '../../components/QueryBoundary';
@@ -15,9 +15,7 @@ import {selectIsPro} from '../../store/session/slice';
 import {spacing} from '../../theme';
 
 function MatchRail({matches}) {
-  const navigation = useNavigation();
-  const openFragrance = ({id}) =>
-    navigation.push('Fragrance', {fragranceId: id});
+  const openFragrance = useOpenFragrance();
   if (matches.length === 0) {
     return (
       <Notice

@@ -6,6 +6,7 @@ import ConfirmDialog from '../../components/ConfirmDialog';
 import {pluralize} from '../../format';
 import {useToast} from '../../hooks/useToast';
 import {addBottles} from '../../store/vault/actions';
+import {formatQuantity} from '../Vault/captions';
 import {convertToBottle} from './drafts';
 
 function describeOmissions({undecidedCount, overLimitDrafts}) {
@@ -27,7 +28,7 @@ export default function AddBottlesButton({plan, onAdded}) {
   const [isConfirming, setIsConfirming] = useState(false);
   const addedCount = plan.addedDrafts.length;
   const omittedCount = plan.undecidedCount + plan.overLimitDrafts.size;
-  const bottlesLabel = `${addedCount} ${pluralize(addedCount, 'bottle')}`;
+  const bottlesLabel = formatQuantity(addedCount, 'bottle');
 
   // The drafts carry their ids, so a double tap adds each bottle once.
   function addDrafts() {
@@ -45,7 +46,7 @@ export default function AddBottlesButton({plan, onAdded}) {
       />
       {isConfirming && (
         <ConfirmDialog
-          title={`Leave out ${omittedCount} ${pluralize(omittedCount, 'row')}?`}
+          title={`Leave out ${formatQuantity(omittedCount, 'row')}?`}
           message={describeOmissions(plan)}
           confirmLabel={`Add the other ${addedCount}`}
           cancelLabel="Keep checking"

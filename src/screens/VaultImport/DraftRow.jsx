@@ -9,11 +9,13 @@ import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import {colors, spacing} from '../../theme';
 import {describeBottle, describeRow} from './describeDraft';
+import {isUndecided} from './drafts';
 
 const TILE_SIZE = 52;
 
-function CandidateChips({draft, onChange, onSearch}) {
-  const {id, row, group, fragrance, privateFragrance} = draft;
+function CandidateChips({draft, onChange}) {
+  const {id, row, fragrance, privateFragrance} = draft;
+  const isDoubtful = !row.fragrance;
   const renderChip = (option, label) => (
     <Chip
       key={option.id}
@@ -24,7 +26,7 @@ function CandidateChips({draft, onChange, onSearch}) {
   );
   const getLabel = candidate => {
     const name = formatFragranceName(candidate);
-    if (group === 'doubtful') {
+    if (isDoubtful) {
       return row.house ? name : `${candidate.house} ${name}`;
     }
     return candidate.concentration ?? name;
@@ -34,38 +36,33 @@ function CandidateChips({draft, onChange, onSearch}) {
       {row.candidates.map(candidate =>
         renderChip(candidate, getLabel(candidate)),
       )}
-      {group === 'doubtful' && (
-        <>
-          {renderChip(privateFragrance, 'Keep as written')}
-          <Chip label="Search" icon="magnify" onPress={() => onSearch(draft)} />
-        </>
-      )}
+      {isDoubtful && renderChip(privateFragrance, 'Keep as written')}
     </ChipGroup>
   );
 }
 
 function DraftTexts({draft, isOverLimit}) {
   const {row, group, fragrance} = draft;
-  const showsProblem = row.hasUnreadableCell || group === 'unusable';
+  const isFaulty =
+    group === 'unusable' || (row.hasUnreadableCell && !draft.isEdited);
   const isLibraryMatch = fragrance && !fragrance.isPrivate;
   return (
     <View style={styles.texts}>
-      <Text variant="caption" color="textSecondary" numberOfLines={1}>
+      <Text variant="caption" color="textSecondary" numberOfLines={2}>
         Row {row.rowNumber}
         {isLibraryMatch && `: ${describeRow(row)}`}
       </Text>
       <Text variant="label" numberOfLines={2}>
-        {isLibraryMatch
-          ? `${formatFragranceName(fragrance)} · ${fragrance.house}`
-          : describeRow(row)}
+        {isLibraryMatch ? formatFragranceName(fragrance) : describeRow(row)}
       </Text>
       {group !== 'unusable' && (
         <Text variant="caption" color="textSecondary">
+          {isLibraryMatch && `${fragrance.house} · `}
           {describeBottle(draft)}
         </Text>
       )}
-      {showsProblem && (
-        <Text variant="caption" color="danger">
+      {(isFaulty || isUndecided(draft)) && (
+        <Text variant="caption" color={isFaulty ? 'danger' : 'text'}>
           {row.problem}
         </Text>
       )}
@@ -98,7 +95,7 @@ function DraftRow({draft, isOverLimit, onChange, onEdit, onSearch}) {
           />
           <DraftTexts draft={draft} isOverLimit={isOverLimit} />
         </Touchable>
-        {fragrance && (
+        {fragrance ? (
           <IconButton
             role="checkbox"
             label={`Add ${describeRow(row)}`}
@@ -107,10 +104,16 @@ function DraftRow({draft, isOverLimit, onChange, onEdit, onSearch}) {
             color={isSelected && !isOverLimit ? 'primary' : 'textSecondary'}
             onPress={() => onChange(id, {isSelected: !isSelected})}
           />
+        ) : (
+          <IconButton
+            label={`Search for ${describeRow(row)}`}
+            icon="magnify"
+            onPress={() => onSearch(draft)}
+          />
         )}
       </View>
       {row.candidates.length > 0 && (group !== 'duplicate' || isSelected) && (
-        <CandidateChips draft={draft} onChange={onChange} onSearch={onSearch} />
+        <CandidateChips draft={draft} onChange={onChange} />
       )}
     </View>
   );

@@ -34,6 +34,7 @@ function DraftForm({draft, onChange, onSearch, onClose}) {
       fillPct: results.fill.value,
       purchasePrice: results.price.value.amount,
       currency: results.price.value.currency,
+      isEdited: true,
       ...otherChanges,
     });
     onClose();

@@ -4,9 +4,9 @@ import {useSelector} from 'react-redux';
 
 import ActionSheet from '../../components/ActionSheet';
 import {useDevice} from '../../device/DeviceContext';
-import {pluralize} from '../../format';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {selectBottles} from '../../store/vault/selectors';
+import {formatQuantity} from '../Vault/captions';
 
 /** Makes the files on the phone, so that it works offline. */
 export default function ExportSheet({onClose}) {
@@ -23,13 +23,13 @@ export default function ExportSheet({onClose}) {
   const actions = [
     {
       label: 'Export bottles',
-      description: `${bottles.length} ${pluralize(bottles.length, 'bottle')}, in a file you can import again`,
+      description: `${formatQuantity(bottles.length, 'bottle')}, in a file you can import again`,
       icon: 'bottle-tonic-outline',
       onPress: () => shareCsv('bottles', formatBottlesCsv),
     },
     {
       label: 'Export wears',
-      description: `${wearCount} ${pluralize(wearCount, 'wear')}, with dates and notes`,
+      description: `${formatQuantity(wearCount, 'wear')}, with dates and notes`,
       icon: 'calendar-check-outline',
       onPress: () => shareCsv('wears', formatWearsCsv),
     },

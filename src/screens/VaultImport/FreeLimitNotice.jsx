@@ -4,13 +4,21 @@ import {FREE_BOTTLE_LIMIT} from '@spritzfolk/rules/bottles';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 
+function describeLimit(freeSlotCount) {
+  const limit = `A free Vault holds ${FREE_BOTTLE_LIMIT} bottles`;
+  const room =
+    freeSlotCount > 0 ? `has room for ${freeSlotCount} more` : 'is full';
+  return freeSlotCount < FREE_BOTTLE_LIMIT
+    ? `${limit}, and yours ${room}`
+    : limit;
+}
+
 export default function FreeLimitNotice({freeSlotCount, advice}) {
   const navigation = useNavigation();
-  const room = freeSlotCount > 0 ? `has room for ${freeSlotCount}` : 'is full';
   return (
     <Notice
       icon="lock-outline"
-      message={`A free Vault holds ${FREE_BOTTLE_LIMIT} bottles, and yours ${room}. ${advice}`}>
+      message={`${describeLimit(freeSlotCount)}. ${advice}`}>
       <Button
         label="Import them all with Pro"
         variant="secondary"

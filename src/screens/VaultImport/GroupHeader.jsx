@@ -1,5 +1,6 @@
 import {StyleSheet} from 'react-native';
 
+import Button from '../../components/Button';
 import Section from '../../components/Section';
 import {spacing} from '../../theme';
 import {isUndecided} from './drafts';
@@ -15,13 +16,14 @@ function findBulkAction(drafts) {
         },
     };
   }
-  if (!drafts[0].fragrance) {
+  const selectableDrafts = drafts.filter(draft => draft.fragrance);
+  if (selectableDrafts.length < 2) {
     return null;
   }
-  const isSelected = !drafts.every(draft => draft.isSelected);
+  const isSelected = !selectableDrafts.every(draft => draft.isSelected);
   return {
     label: isSelected ? 'Tick all' : 'Untick all',
-    getChanges: () => ({isSelected}),
+    getChanges: draft => draft.fragrance && {isSelected},
   };
 }
 
@@ -34,14 +36,26 @@ export default function GroupHeader({header, onUpdateDrafts}) {
     <Section
       title={`${title} (${drafts.length})`}
       subtitle={description}
-      actionLabel={action?.label}
-      onAction={action && applyAction}
-      hasGutter
-      style={styles.header}
-    />
+      style={styles.header}>
+      {action && (
+        <Button
+          label={action.label}
+          aria-label={`${action.label}: ${title}`}
+          variant="text"
+          isCompact
+          onPress={applyAction}
+          style={styles.action}
+        />
+      )}
+    </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {paddingTop: spacing.section, paddingBottom: spacing.xs},
+  header: {
+    gap: 0,
+    paddingTop: spacing.section,
+    paddingHorizontal: spacing.gutter,
+  },
+  action: {alignSelf: 'flex-start', paddingHorizontal: 0},
 });

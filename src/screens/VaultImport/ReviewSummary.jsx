@@ -1,4 +1,4 @@
-import {CURRENCY_NAMES, LIBRARY_CURRENCY} from '@spritzfolk/rules/money';
+import {CURRENCY_NAMES} from '@spritzfolk/rules/money';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
@@ -13,12 +13,10 @@ function hasAssumedCurrency({row}) {
   return row.isCurrencyAssumed && row.purchasePrice !== null;
 }
 
-function CurrencyChip({onUpdateDrafts}) {
-  const [currency, setCurrency] = useState(LIBRARY_CURRENCY);
+function CurrencyChip({currency, onUpdateDrafts}) {
   const [isChoosing, setIsChoosing] = useState(false);
 
   function changeCurrency(code) {
-    setCurrency(code);
     onUpdateDrafts(({row}) => row.isCurrencyAssumed && {currency: code});
   }
 
@@ -52,6 +50,7 @@ export default function ReviewSummary({
   const matchedCount = drafts.filter(
     ({fragrance}) => fragrance && !fragrance.isPrivate,
   ).length;
+  const assumedCurrency = drafts.find(hasAssumedCurrency)?.currency;
   const {undecidedCount, overLimitDrafts} = plan;
   return (
     <View style={styles.summary}>
@@ -66,8 +65,11 @@ export default function ReviewSummary({
           Nothing is saved yet.
         </Text>
       </View>
-      {drafts.some(hasAssumedCurrency) && (
-        <CurrencyChip onUpdateDrafts={onUpdateDrafts} />
+      {assumedCurrency && (
+        <CurrencyChip
+          currency={assumedCurrency}
+          onUpdateDrafts={onUpdateDrafts}
+        />
       )}
       {overLimitDrafts.size > 0 && (
         <FreeLimitNotice

@@ -48,7 +48,7 @@ function classifyRow(row, isDuplicate) {
 
 /**
  * A draft is a preview row with the member's decisions about it:
- * `{row, group, privateFragrance, isSelected, ...bottle fields}`.
+ * `{row, group, privateFragrance, isSelected, isEdited?, ...bottle fields}`.
  */
 export function createDrafts(
   previewRows,

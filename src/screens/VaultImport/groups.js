@@ -22,7 +22,7 @@ const GROUPS = {
     description: 'The sheet doesn’t say, so the best-known one is chosen.',
   },
   matched: {
-    tab: 'matched',
+    tab: 'ready',
     title: 'Found in the library',
     description: 'Tap a row to change it.',
   },
@@ -38,7 +38,7 @@ const GROUPS = {
   },
 };
 
-const TAB_LABELS = {check: 'To check', matched: 'Matched', leftOut: 'Left out'};
+const TAB_LABELS = {check: 'To check', ready: 'Ready', leftOut: 'Left out'};
 
 /** The tabs that have drafts, as `SegmentedTabs` takes them. */
 export function listTabs(drafts) {

@@ -8,8 +8,11 @@ import {CURRENCY_NAMES} from '@spritzfolk/rules/money';
 import {formatBottlesCsv} from '@spritzfolk/rules/vaultExport';
 import fc from 'fast-check';
 
-import {previewSheet} from '../../../server/features/vaultImport/preview.js';
-import {decodeSheet} from '../../../server/features/vaultImport/sheet/table.js';
+import {previewTable} from '../../../server/features/vaultImport/preview.js';
+import {
+  decodeSheet,
+  readTable,
+} from '../../../server/features/vaultImport/sheet/table.js';
 import {assertProperty} from '../../support/properties.js';
 import {readShippedCatalog} from '../../support/shippedCatalog.js';
 
@@ -94,7 +97,10 @@ test('the import reads back every field of an export', () =>
       const csv = formatBottlesCsv(
         bottles.map(fields => ({...fields, value: null, wears: []})),
       );
-      const {rows} = await previewSheet(decodeSheet(Buffer.from(csv)), catalog);
+      const {rows} = await previewTable(
+        readTable(decodeSheet(Buffer.from(csv))),
+        catalog,
+      );
       assert.deepEqual(rows.map(convertToBottle), bottles);
     }),
     {numRuns: 100},

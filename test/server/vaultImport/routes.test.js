@@ -42,3 +42,13 @@ test("another member's private fragrance is never offered", async () => {
   );
   assert.deepEqual([rows[0].fragrance, rows[0].candidates], [null, []]);
 });
+
+test('a file that exhausts the reader is refused, and the next one is read', async () => {
+  const strayQuotes = `"${'a"b\n'.repeat(MAX_SHEET_BYTES / 5)}`;
+  await assert.rejects(member.upload(PREVIEW_PATH, strayQuotes), {
+    status: 400,
+    message: /stray quotation marks/,
+  });
+  const {rows} = await member.upload(PREVIEW_PATH, 'Creed,Aventus');
+  assert.equal(rows.length, 1);
+});

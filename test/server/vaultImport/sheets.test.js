@@ -4,15 +4,18 @@ import {test} from 'node:test';
 import {MAX_SHEET_ROWS} from '@spritzfolk/rules/sheets';
 import fc from 'fast-check';
 
-import {previewSheet} from '../../../server/features/vaultImport/preview.js';
-import {decodeSheet} from '../../../server/features/vaultImport/sheet/table.js';
+import {previewTable} from '../../../server/features/vaultImport/preview.js';
+import {
+  decodeSheet,
+  readTable,
+} from '../../../server/features/vaultImport/sheet/table.js';
 import {assertProperty} from '../../support/properties.js';
 import {readShippedCatalog} from '../../support/shippedCatalog.js';
 
 const catalog = await readShippedCatalog();
 
 async function previewFile(contents) {
-  return previewSheet(decodeSheet(Buffer.from(contents)), catalog);
+  return previewTable(readTable(decodeSheet(Buffer.from(contents))), catalog);
 }
 
 async function readColumn(header, cells, field) {
@@ -74,6 +77,8 @@ const COLUMN_CASES = [
   ['Status', ['Want', 'Sold', 'Have'], 'status', ['wishlist', 'sold', 'owned']],
   ['Own?', ['yes', 'no'], 'status', ['owned', 'wishlist']],
   ['Favorite', ['★', 'FALSE'], 'isFavorite', [true, false]],
+  ['Price', ['€50', '120'], 'isCurrencyAssumed', [false, true]],
+  ['Notes\tComments', ['Birch\tA gift'], 'notes', ['Birch\nA gift']],
   ['Price/ml', ['3.50'], 'purchasePrice', [null]],
   ['Price\tCurrency', ['$90\tCAD', '80\tgbp'], 'currency', ['CAD', 'GBP']],
 ];

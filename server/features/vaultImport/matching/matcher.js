@@ -3,7 +3,7 @@ import {findSimilarFragrances} from './similarity.js';
 import {createPhrase, splitPhrase} from './tokens.js';
 import {selectVersions} from './versions.js';
 
-const MAX_CANDIDATES = 4;
+const MAX_CANDIDATES = 3;
 const MIN_FAMOUS_POPULARITY = 4;
 const MIN_DISTINCTIVE_TOKEN_COUNT = 3;
 const REMARK_PATTERN =
@@ -30,7 +30,7 @@ function createMatch({versions, isConfident}) {
   }
   return {
     fragrance,
-    candidates: versions.slice(0, MAX_CANDIDATES),
+    candidates: versions,
     problem: 'No concentration given, so this is the best-known one.',
   };
 }

@@ -70,7 +70,11 @@ function collapseRepeatedLetters(word) {
 
 /** True for one wrong letter, one misplaced letter, or wrongly doubled letters. */
 export function isMisspelling(word, correctWord) {
-  if (word.length < MIN_MISSPELLED_LENGTH || /\d/.test(word)) {
+  if (
+    word.length < MIN_MISSPELLED_LENGTH ||
+    Math.abs(word.length - correctWord.length) > 1 ||
+    /\d/.test(word)
+  ) {
     return false;
   }
   const editCount = distance(word, correctWord);

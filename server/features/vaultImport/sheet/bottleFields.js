@@ -93,8 +93,9 @@ export function readBottleFields(sheetRecord, units) {
   const sizeMl = unwrapResult('size', readSize(record.size, format, units));
   const statedCurrency = record.currency
     ? unwrapResult('currency', parseCurrency(record.currency))
-    : units.currency;
-  const currency = statedCurrency ?? BOTTLE_DEFAULTS.currency;
+    : units.headerCurrency;
+  const currency =
+    statedCurrency ?? units.firstCellCurrency ?? BOTTLE_DEFAULTS.currency;
   const price = unwrapResult('price', parsePrice(record.price, currency));
   const notesError = record.notes && validateNotes(record.notes);
   const fields = {
@@ -105,7 +106,7 @@ export function readBottleFields(sheetRecord, units) {
     fillPct: unwrapResult('fill', readFill(record.fill, sizeMl, units)),
     purchasePrice: price?.amount ?? null,
     currency: price?.currency ?? currency,
-    isCurrencyAssumed: !statedCurrency && price?.currency === currency,
+    isCurrencyAssumed: !statedCurrency && !/[\p{L}\p{Sc}]/u.test(record.price),
     isFavorite: findAnswer(record.favorite) === 'yes',
     notes: unwrapResult('notes', {
       value: notesError ? '' : record.notes,

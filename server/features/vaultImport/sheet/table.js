@@ -20,8 +20,9 @@ const DETECTION_OPTIONS = {
 };
 const MAX_TITLE_ROWS = 30;
 // Spreadsheets pad a file with empty rows, which do not count as rows to import.
-const MAX_PARSED_ROWS = 10 * MAX_SHEET_ROWS;
+const MAX_PARSED_ROWS = 4 * MAX_SHEET_ROWS;
 const MAX_COLUMNS = 200;
+const OVERLONG_LINE_PATTERN = /(?:^|\n)[^\n]{100000}/;
 
 export class TooManyRowsError extends InvalidInputError {
   constructor() {
@@ -55,9 +56,16 @@ function findHeaderDelimiter(text) {
 }
 
 function parseRows(text) {
+  if (OVERLONG_LINE_PATTERN.test(text)) {
+    throw new InvalidInputError(
+      'A row is too long to read. Give each fragrance a row of its own.',
+    );
+  }
   const {data, errors, meta} = Papa.parse(text, {
     delimiter: findHeaderDelimiter(text),
     preview: MAX_PARSED_ROWS,
+    // Fast mode splits the whole text into lines before it applies `preview`.
+    fastMode: false,
   });
   const quoteError = errors.find(({code}) => code === 'MissingQuotes');
   if (quoteError) {

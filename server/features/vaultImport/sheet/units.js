@@ -47,8 +47,10 @@ export function detectUnits(headers, records) {
       headers.fill,
       records.map(({fill}) => fill),
     ),
-    currency:
-      findCurrency(headers.price) ??
-      findCurrency(records.find(({price}) => findCurrency(price))?.price ?? ''),
+    headerCurrency: findCurrency(headers.price),
+    firstCellCurrency: findCurrency(
+      records.find(({price}) => /\d/.test(price) && findCurrency(price))
+        ?.price ?? '',
+    ),
   };
 }

@@ -35,6 +35,9 @@ const VARIANT_PATTERN =
 
 /** The value of `field` that `cell` stands for, or null. */
 export function findValue(field, cell) {
+  if (!cell) {
+    return null;
+  }
   const phrase = tokenizeName(cell).join(' ');
   const entries = Object.entries(VOCABULARY[field]);
   return entries.find(([, pattern]) => pattern.test(phrase))?.[0] ?? null;
