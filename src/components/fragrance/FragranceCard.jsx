@@ -14,6 +14,7 @@ function FragranceCard({
   fillPct,
   flagLabel = fragrance.tier,
   flagColor,
+  isFlagAtBottom,
   onPress,
   style,
   children,
@@ -21,7 +22,13 @@ function FragranceCard({
   return (
     <Touchable onPress={() => onPress(fragrance)} style={[styles.card, style]}>
       <FragranceTile fragrance={fragrance} fillPct={fillPct}>
-        {Boolean(flagLabel) && <Flag label={flagLabel} color={flagColor} />}
+        {Boolean(flagLabel) && (
+          <Flag
+            label={flagLabel}
+            color={flagColor}
+            isAtBottom={isFlagAtBottom}
+          />
+        )}
       </FragranceTile>
       <View style={styles.details}>
         <Text variant="eyebrow" color="textSecondary" numberOfLines={1}>

@@ -23,6 +23,7 @@ function ComparedCard({fragrance, children, ...cardProps}) {
   return (
     <FragranceCard
       fragrance={fragrance}
+      isFlagAtBottom
       onPress={openFragrance}
       style={styles.column}
       {...cardProps}>

@@ -31,7 +31,7 @@ function ResultsHeader({original}) {
       />
       <Section
         title="Closest matches"
-        subtitle={`At or under its estimated ${formatRetailPrice(original)}`}
+        subtitle={`Up to about ${formatRetailPrice(original)}`}
       />
     </View>
   );

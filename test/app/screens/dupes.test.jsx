@@ -85,7 +85,7 @@ test('a comparison words the widest differences', async () => {
   await renderAt(COMPARISON_PATH);
   expect(
     await screen.findByText(
-      'Club de Nuit Intense Man EDT is more citrusy and fresher.',
+      'Club de Nuit Intense Man EDT is fresher and more citrusy.',
     ),
   ).toBeOnTheScreen();
 });
