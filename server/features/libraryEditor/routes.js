@@ -112,7 +112,6 @@ function registerSuggestionRoutes(app) {
     defineSinglePageRoute(
       'Lists members’ suggestions, oldest first',
       Suggestion,
-      SuggestionParams,
       listSuggestions,
     ),
   );
