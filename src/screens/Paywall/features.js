@@ -49,7 +49,7 @@ export const PRO_FEATURES = [
   {
     id: 'homeScents',
     icon: 'candle',
-    label: 'Candles and home scents that suit you',
+    label: 'Candle and home scent matches',
     title: 'Match your home to your taste',
     message: 'Find the candles and home scents closest to your Scent DNA.',
   },
@@ -57,8 +57,7 @@ export const PRO_FEATURES = [
 
 const GENERAL_HEADLINE = {
   title: 'Get more from your collection',
-  message:
-    'The full Vault and Dupe Finder. Posting and the feed are always free.',
+  message: 'The full Vault and Dupe Finder. Posting is always free.',
 };
 
 export function getHeadline(featureId) {

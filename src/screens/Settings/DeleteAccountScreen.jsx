@@ -13,6 +13,8 @@ import {useGetSubscriptionQuery} from '../../queries/pro';
 import {selectIsOnline} from '../../store/connection/slice';
 import {deleteAccount} from '../../store/session/deleteAccount';
 import {selectAccount} from '../../store/session/slice';
+import {selectBottles} from '../../store/vault/selectors';
+import ExportSheet from '../VaultImport/ExportSheet';
 
 const DELETED_DATA = [
   {
@@ -49,6 +51,24 @@ function SubscriptionWarning() {
   );
 }
 
+function ExportVaultButton() {
+  const hasBottles = useSelector(state => selectBottles(state).length > 0);
+  const [isExporting, setIsExporting] = useState(false);
+  return (
+    <>
+      {hasBottles && (
+        <Button
+          label="Export my Vault first"
+          icon="export-variant"
+          variant="secondary"
+          onPress={() => setIsExporting(true)}
+        />
+      )}
+      {isExporting && <ExportSheet onClose={() => setIsExporting(false)} />}
+    </>
+  );
+}
+
 export default function DeleteAccountScreen() {
   const dispatch = useDispatch();
   const isOnline = useSelector(selectIsOnline);
@@ -82,6 +102,7 @@ export default function DeleteAccountScreen() {
           />
         ))}
       </View>
+      <ExportVaultButton />
       {isConfirming && (
         <ConfirmDialog
           title={handle ? `Delete @${handle}?` : 'Delete this account?'}

@@ -74,7 +74,7 @@ export default function ProSettings() {
       {!pro.active && (
         <ListRow
           label="Upgrade to Pro"
-          description="An unlimited Vault, unlimited scans and every dupe"
+          description="Unlimited bottles and scans, and every dupe"
           icon="star-four-points-outline"
           onPress={() => navigation.navigate('Paywall')}
         />

@@ -23,13 +23,6 @@ export default function AppleSignInButton() {
   }
   return (
     <>
-      <View style={styles.divider}>
-        <View style={styles.line} />
-        <Text variant="caption" color="textSecondary">
-          or
-        </Text>
-        <View style={styles.line} />
-      </View>
       {isSigningIn ? (
         <ActivityIndicator
           aria-label="Signing in with Apple"
@@ -39,6 +32,13 @@ export default function AppleSignInButton() {
       ) : (
         <appleSignIn.Button onPress={signIn} />
       )}
+      <View style={styles.divider}>
+        <View style={styles.line} />
+        <Text variant="caption" color="textSecondary">
+          or
+        </Text>
+        <View style={styles.line} />
+      </View>
     </>
   );
 }

@@ -30,6 +30,7 @@ export default function SignInScreen({navigation}) {
   return (
     <Screen header={false} isScrollable>
       <WelcomeHero />
+      <AppleSignInButton />
       <TextField
         label="E-mail"
         hint="New or returning, we’ll send you a code. No password needed."
@@ -48,7 +49,6 @@ export default function SignInScreen({navigation}) {
         isBusy={isSending}
         onPress={handleSubmit}
       />
-      <AppleSignInButton />
       <LegalLinks />
     </Screen>
   );

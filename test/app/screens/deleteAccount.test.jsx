@@ -2,10 +2,12 @@ import {screen, waitFor} from '@testing-library/react-native';
 
 import {getMemberKey, storage, writeJson} from '../../../src/store/storage';
 import {createError} from '../../fakeApi/errors';
-import {fakeApi, renderApp, tapButton} from '../support/renderApp';
+import {addBottle} from '../../support/vault';
+import {device, fakeApi, renderApp, tapButton} from '../support/renderApp';
 
 async function openDeleteAccount(memberFields) {
   const member = await fakeApi.createMember(memberFields);
+  await addBottle(member);
   await writeJson(getMemberKey(member.id, 'example'), 'private text');
   await renderApp(member, 'settings');
   await tapButton('Delete account');
@@ -63,4 +65,13 @@ test('a subscriber is warned to cancel in the store', async () => {
   expect(
     await screen.findByText(/doesn’t cancel your Pro subscription/),
   ).toBeOnTheScreen();
+});
+
+test('the Vault can be exported first', async () => {
+  await openDeleteAccount();
+  await tapButton('Export my Vault first');
+  await tapButton(/Export bottles/);
+  expect(device.files.shareTextFile).toHaveBeenCalledWith(
+    expect.objectContaining({text: expect.stringContaining('Aventus')}),
+  );
 });

@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict';
-import {after, before, describe, test} from 'node:test';
+import {after, test} from 'node:test';
 
 import {createReceiptAuthority} from '../../../dev/server/receiptAuthority.js';
 import {createTransaction} from '../../../dev/server/storeEvents.js';
-import {startFakeApi} from '../../fakeApi/start.js';
+import {describeContract} from '../../support/contract.js';
 import {startFakeApple} from '../../support/fakeApple.js';
-import {startTestServer} from '../../support/server.js';
 
 const authority = await createReceiptAuthority();
 const apple = await startFakeApple();
@@ -23,14 +22,9 @@ async function createReceipt(transaction = createTransaction('monthly')) {
   };
 }
 
-for (const startServer of [startTestServer, startFakeApi]) {
-  describe(`pro contract: ${startServer.name}`, () => {
-    let server;
-    before(async () => {
-      server = await startServer({variables});
-    });
-    after(() => server.close());
-
+describeContract(
+  'pro',
+  server => {
     test('a receipt answers with the account', async () => {
       const member = await server.createMember();
       const transaction = createTransaction('yearly', 7);
@@ -90,5 +84,6 @@ for (const startServer of [startTestServer, startFakeApi]) {
       await member.delete('/me');
       await assert.rejects(member.get('/me'), {status: 401});
     });
-  });
-}
+  },
+  {variables},
+);
