@@ -79,8 +79,13 @@ export function findReadOnlyIds(bottles) {
   return new Set(ownedBottles.slice(FREE_BOTTLE_LIMIT).map(({id}) => id));
 }
 
-export function formatSize(sizeMl) {
-  return `${sizeMl} ml`;
+/** A candle's `sizeMl` and price are in grams. */
+export function getSizeUnit(kind) {
+  return kind === 'candle' ? 'g' : 'ml';
+}
+
+export function formatSize(sizeMl, kind) {
+  return `${sizeMl} ${getSizeUnit(kind)}`;
 }
 
 function isDecimalInRange(value, min, max) {

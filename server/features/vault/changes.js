@@ -30,7 +30,9 @@ function findPageBounds({db, viewer}, sinceRevision) {
 export async function listChanges(scope, sinceRevision, catalogCache) {
   const {serverTime, libraryVersion, latestRevision, fullPageRevision} =
     await findPageBounds(scope, sinceRevision);
-  const revision = fullPageRevision ?? latestRevision;
+  // A phone is ahead only after a restore from backup, and then starts again.
+  const isAhead = sinceRevision > latestRevision;
+  const revision = isAhead ? 0 : (fullPageRevision ?? latestRevision);
   const isInPage = sql`revision > ${sinceRevision} and revision <= ${revision}`;
 
   const records = {};

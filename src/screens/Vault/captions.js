@@ -40,7 +40,7 @@ export function describeLastWear({wears}, today) {
 /** "100 ml · 40%", or "5 ml decant" for one that is not on the shelf. */
 export function describeContents(bottle) {
   const noun = FORMAT_LABELS[bottle.format].toLowerCase();
-  const size = formatSize(bottle.sizeMl);
+  const size = formatSize(bottle.sizeMl, bottle.fragrance.kind);
   const container = bottle.format === 'bottle' ? size : `${size} ${noun}`;
   return isOwned(bottle) ? `${container} · ${bottle.fillPct}%` : container;
 }

@@ -15,9 +15,15 @@ const COMMON_SIZES_ML = {
   decant: [5, 10, 15, 30],
   sample: [1, 1.5, 2, 3],
 };
+const CANDLE_SIZES_G = [70, 190, 300];
 
 export default function SizeField({form}) {
   const {values, fields, setValue, getInputProps} = form;
+  const {kind} = values.fragrance;
+  const isCandle = kind === 'candle';
+  const commonSizes = isCandle
+    ? CANDLE_SIZES_G
+    : COMMON_SIZES_ML[values.format];
   const isConverted = fields.sizeMl && String(fields.sizeMl) !== values.size;
 
   function chooseSize(sizeMl) {
@@ -29,28 +35,32 @@ export default function SizeField({form}) {
     <View style={styles.field}>
       <View style={styles.row}>
         <TextField
-          label="Size"
+          label={isCandle ? 'Weight (g)' : 'Size'}
           inputMode="decimal"
           selectTextOnFocus
-          hint={isConverted ? `Saved as ${formatSize(fields.sizeMl)}` : null}
+          hint={
+            isConverted ? `Saved as ${formatSize(fields.sizeMl, kind)}` : null
+          }
           style={styles.input}
           {...getInputProps('size')}
         />
-        <View style={styles.unit}>
-          <SingleChoiceField
-            label="Unit"
-            isLabelHidden
-            options={UNIT_OPTIONS}
-            value={values.sizeUnit}
-            onChange={unit => setValue('sizeUnit', unit)}
-          />
-        </View>
+        {!isCandle && (
+          <View style={styles.unit}>
+            <SingleChoiceField
+              label="Unit"
+              isLabelHidden
+              options={UNIT_OPTIONS}
+              value={values.sizeUnit}
+              onChange={unit => setValue('sizeUnit', unit)}
+            />
+          </View>
+        )}
       </View>
       <ChipGroup>
-        {COMMON_SIZES_ML[values.format].map(sizeMl => (
+        {commonSizes.map(sizeMl => (
           <Chip
             key={sizeMl}
-            label={formatSize(sizeMl)}
+            label={formatSize(sizeMl, kind)}
             onPress={() => chooseSize(sizeMl)}
           />
         ))}

@@ -7,6 +7,7 @@ import Icon from '../../../components/Icon';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import {colors, radii, spacing} from '../../../theme';
+import {useOpenScan} from '../../CameraScan/useOpenScan';
 import AddBottleButton from './AddBottleButton';
 import SyncNotices from './SyncNotices';
 import ValueSummary from './ValueSummary';
@@ -19,16 +20,13 @@ const TOOLS = [
 
 function VaultOverview() {
   const navigation = useNavigation();
+  const openScan = useOpenScan();
   return (
     <View style={styles.overview}>
       <ValueSummary />
       <SyncNotices />
       <View style={styles.row}>
-        <Button
-          label="Scan a label"
-          onPress={() => navigation.navigate('CameraScan')}
-          style={styles.column}
-        />
+        <Button label="Scan a label" onPress={openScan} style={styles.column} />
         <AddBottleButton
           label="Add by search"
           status="owned"
