@@ -33,6 +33,7 @@ function buildBundle(platform, bundlePath) {
       // Gradle and Xcode also leave minification to Hermes.
       '--minify=false',
       `--bundle-output=${bundlePath}`,
+      `--assets-dest=${OUTPUT_DIRECTORY}`,
       `--sourcemap-output=${bundlePath}.map`,
     ],
     {

@@ -4,7 +4,6 @@ import {DeviceEventEmitter, Linking, Platform} from 'react-native';
 
 import {fakeApi, fillField, renderApp, tapButton} from '../support/renderApp';
 
-const testOnAndroid = Platform.OS === 'android' ? test : test.skip;
 const urlListeners = new Set();
 let reader, post;
 
@@ -85,13 +84,12 @@ describe('overlays', () => {
     );
   });
 
-  testOnAndroid(
-    'the back button closes the overlay, not its screen',
-    async () => {
+  if (Platform.OS === 'android') {
+    test('the back button closes the overlay, not its screen', async () => {
       await renderApp(reader);
       await openFragrancePicker();
       act(() => DeviceEventEmitter.emit('hardwareBackPress'));
       expect(await screen.findByLabelText('Post text')).toBeOnTheScreen();
-    },
-  );
+    });
+  }
 });
