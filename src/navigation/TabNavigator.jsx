@@ -80,10 +80,12 @@ export default function TabNavigator() {
 const styles = StyleSheet.create({
   // The negative margin lets "Notifications" fit on a 320-point screen.
   label: {
+    flexShrink: 0,
     maxWidth: 80,
     marginHorizontal: -5,
     fontFamily: fonts.medium,
     fontSize: 10,
+    lineHeight: 13,
     letterSpacing: -0.1,
   },
   badge: {
