@@ -13,11 +13,12 @@ import {accountReceived, selectIsPro} from '../session/slice';
 import {toastShown} from '../toast/slice';
 import {createVaultStorage} from './persistence';
 import {watchLowJuice} from './reminderSaga';
-import {selectRejectedEntries, selectVault} from './selectors';
+import {selectBottles, selectRejectedEntries, selectVault} from './selectors';
 import {
   rejectedWritesRetried,
   restoreFailed,
   restoreRequested,
+  syncFinished,
   vaultRestored,
   writeRejected,
   writesQueued,
@@ -88,6 +89,12 @@ function* announceRejection() {
   );
 }
 
+/** Fills the selectors' caches after launch, so that a large Vault opens faster. */
+function* precomputeBottles() {
+  yield take(syncFinished);
+  yield select(selectBottles);
+}
+
 export function* watchVault(userId) {
   const vaultStorage = createVaultStorage(userId);
   yield call(restoreVault, vaultStorage);
@@ -97,6 +104,7 @@ export function* watchVault(userId) {
     call(watchWears),
     takeEvery(accountReceived, retryIfUpgraded),
     takeEvery(isRejection, announceRejection),
+    call(precomputeBottles),
     call(runSyncLoop),
   ]);
 }

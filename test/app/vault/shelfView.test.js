@@ -42,8 +42,8 @@ test('filters widen within a group and narrow across groups', () => {
     createBottle('other-sample', {format: 'sample'}),
     createBottle('bottle', {isFavorite: true}),
   ];
-  const filterLabels = ['Decants', 'Samples', 'Favourites'];
-  expect(listIds(bottles, {filterLabels})).toEqual(['decant', 'sample']);
+  const filters = {formats: ['Decants', 'Samples'], traits: ['Favourites']};
+  expect(listIds(bottles, filters)).toEqual(['decant', 'sample']);
 });
 
 test('search ignores punctuation and word order', () => {

@@ -4,7 +4,7 @@ import {useSelector} from 'react-redux';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import {selectBottles} from '../../../store/vault/selectors';
-import {filterBottles, SHELVES} from './shelfView';
+import {countFilters, filterBottles, NO_FILTERS, SHELVES} from './shelfView';
 
 const EMPTY_STATES = {
   owned: {
@@ -45,11 +45,11 @@ function NoMatches({view, onChange}) {
           onPress={() => onChange({shelfKey: key})}
         />
       ))}
-      {view.filterLabels.length > 0 && (
+      {countFilters(view) > 0 && (
         <Button
           label="Clear filters"
           variant="secondary"
-          onPress={() => onChange({filterLabels: []})}
+          onPress={() => onChange(NO_FILTERS)}
         />
       )}
     </EmptyState>
@@ -58,7 +58,7 @@ function NoMatches({view, onChange}) {
 
 export default function EmptyShelf({view, onChange}) {
   const navigation = useNavigation();
-  if (view.searchText.trim() || view.filterLabels.length > 0) {
+  if (view.searchText.trim() || countFilters(view) > 0) {
     return <NoMatches view={view} onChange={onChange} />;
   }
   return (

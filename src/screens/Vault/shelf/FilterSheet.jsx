@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import Button from '../../../components/Button';
@@ -5,22 +6,28 @@ import {MultipleChoiceField} from '../../../components/ChoiceFields';
 import Sheet from '../../../components/Sheet';
 import {spacing} from '../../../theme';
 import {formatQuantity} from '../captions';
-import {FILTER_GROUPS} from './shelfView';
+import {countFilters, FILTER_GROUPS, NO_FILTERS} from './shelfView';
+
+const FilterGroup = memo(function FilterGroup({group, values, onChange}) {
+  return (
+    <MultipleChoiceField
+      label={group.title}
+      options={group.options.map(option => option.label)}
+      values={values}
+      onChange={newValues => onChange({[group.key]: newValues})}
+    />
+  );
+});
 
 /** Choices apply at once, so the button can say how many bottles match. */
-export default function FilterSheet({
-  filterLabels,
-  matchCount,
-  onChange,
-  onClose,
-}) {
+export default function FilterSheet({view, matchCount, onChange, onClose}) {
   const footer = (
     <View style={styles.footer}>
       <Button
         label="Clear"
         variant="secondary"
-        disabled={filterLabels.length === 0}
-        onPress={() => onChange([])}
+        disabled={countFilters(view) === 0}
+        onPress={() => onChange(NO_FILTERS)}
         style={styles.clearButton}
       />
       <Button
@@ -32,12 +39,11 @@ export default function FilterSheet({
   );
   return (
     <Sheet title="Filter" footer={footer} onClose={onClose}>
-      {FILTER_GROUPS.map(({title, options}) => (
-        <MultipleChoiceField
-          key={title}
-          label={title}
-          options={options.map(option => option.label)}
-          values={filterLabels}
+      {FILTER_GROUPS.map(group => (
+        <FilterGroup
+          key={group.key}
+          group={group}
+          values={view[group.key]}
           onChange={onChange}
         />
       ))}

@@ -17,6 +17,8 @@ import ShelfControls from './ShelfControls';
 import {listShelfIds} from './shelfView';
 import VaultOverview from './VaultOverview';
 
+// About one row ahead: every mounted card is drawn again when a filter changes.
+const DRAW_DISTANCE = 200;
 // A new sort should start at the top, not follow the first visible card.
 const POSITION_MAINTENANCE = {disabled: true};
 
@@ -57,6 +59,7 @@ function Shelf({view, hasOverview, onChangeView}) {
       ref={listRef}
       data={bottleIds}
       numColumns={2}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={String}
       renderItem={renderCard}
       maintainVisibleContentPosition={POSITION_MAINTENANCE}

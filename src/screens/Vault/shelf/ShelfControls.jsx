@@ -7,7 +7,7 @@ import Icon from '../../../components/Icon';
 import SegmentedTabs from '../../../components/SegmentedTabs';
 import {spacing} from '../../../theme';
 import FilterSheet from './FilterSheet';
-import {SHELVES, SORTS} from './shelfView';
+import {countFilters, SHELVES, SORTS} from './shelfView';
 
 const CHECK_MARK = <Icon name="check" color="primary" />;
 
@@ -15,7 +15,7 @@ const CHECK_MARK = <Icon name="check" color="primary" />;
 export default function ShelfControls({view, matchCount, onChange}) {
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
-  const filterCount = view.filterLabels.length;
+  const filterCount = countFilters(view);
   const sortLabel = SORTS[view.sortKey].label;
 
   return (
@@ -55,9 +55,9 @@ export default function ShelfControls({view, matchCount, onChange}) {
       )}
       {openSheet === 'filter' && (
         <FilterSheet
-          filterLabels={view.filterLabels}
+          view={view}
           matchCount={matchCount}
-          onChange={filterLabels => onChange({filterLabels})}
+          onChange={onChange}
           onClose={closeSheet}
         />
       )}

@@ -14,10 +14,13 @@ export const SHELVES = [
   {key: 'gone', label: 'Gone', statuses: GONE_STATUSES},
 ];
 
+/** The chosen option labels, by the `key` of their group in `FILTER_GROUPS`. */
+export const NO_FILTERS = {traits: [], formats: [], dimensions: [], tiers: []};
+
 export const DEFAULT_VIEW = {
+  ...NO_FILTERS,
   shelfKey: 'owned',
   sortKey: 'added',
-  filterLabels: [],
   searchText: '',
 };
 
@@ -78,6 +81,7 @@ export const SORTS = {
 /** A bottle must match one chosen option of every group that has any. */
 export const FILTER_GROUPS = [
   {
+    key: 'traits',
     title: 'Show',
     options: [
       {label: 'Favourites', matches: bottle => bottle.isFavorite},
@@ -87,6 +91,7 @@ export const FILTER_GROUPS = [
     ],
   },
   {
+    key: 'formats',
     title: 'Type',
     options: Object.entries(FORMAT_LABELS).map(([format, label]) => ({
       label: `${label}s`,
@@ -94,6 +99,7 @@ export const FILTER_GROUPS = [
     })),
   },
   {
+    key: 'dimensions',
     title: 'Character',
     options: DIMENSIONS.map((label, index) => ({
       label,
@@ -102,6 +108,7 @@ export const FILTER_GROUPS = [
     })),
   },
   {
+    key: 'tiers',
     title: 'Tier',
     options: TIERS.map(tier => ({
       label: capitalize(tier),
@@ -110,11 +117,16 @@ export const FILTER_GROUPS = [
   },
 ];
 
-export function filterBottles(bottles, {shelfKey, filterLabels, searchText}) {
+export function countFilters(view) {
+  return FILTER_GROUPS.flatMap(({key}) => view[key]).length;
+}
+
+export function filterBottles(bottles, view) {
+  const {shelfKey, searchText} = view;
   const {statuses} = SHELVES.find(shelf => shelf.key === shelfKey);
   const words = foldForSearch(searchText).split(/\s+/).filter(Boolean);
-  const chosenGroups = FILTER_GROUPS.map(({options}) =>
-    options.filter(option => filterLabels.includes(option.label)),
+  const chosenGroups = FILTER_GROUPS.map(({key, options}) =>
+    options.filter(option => view[key].includes(option.label)),
   ).filter(options => options.length > 0);
   return bottles.filter(
     bottle =>
