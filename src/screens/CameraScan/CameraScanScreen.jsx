@@ -1,12 +1,9 @@
-import {useState} from 'react';
 import {useSelector} from 'react-redux';
 
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import {usePermission} from '../../device/usePermission';
-import {useAddToVault} from '../../hooks/useAddToVault';
 import {selectIsOnline} from '../../store/connection/slice';
-import VaultFragrancePicker from '../Vault/VaultFragrancePicker';
 import CameraDenied from './CameraDenied';
 import FramingTip from './FramingTip';
 import ScanActions from './ScanActions';
@@ -17,10 +14,8 @@ import {useLabelScan} from './useLabelScan';
 export default function CameraScanScreen() {
   const isOnline = useSelector(selectIsOnline);
   const camera = usePermission('camera');
-  const addToVault = useAddToVault();
   const {attempt, readPhoto, isReading, confirmCandidate, isConfirming} =
     useLabelScan();
-  const [isSearchOpen, setIsSearchOpen] = useState(false);
   const Introduction = camera.isDenied ? CameraDenied : FramingTip;
 
   return (
@@ -33,7 +28,6 @@ export default function CameraScanScreen() {
           hasCandidates={attempt?.scan?.candidates.length > 0}
           canSendPhoto={isOnline && !isReading && !isConfirming}
           onPhoto={readPhoto}
-          onSearch={() => setIsSearchOpen(true)}
         />
       }>
       <ScanCounter />
@@ -52,12 +46,6 @@ export default function CameraScanScreen() {
         />
       ) : (
         <Introduction />
-      )}
-      {isSearchOpen && (
-        <VaultFragrancePicker
-          onPick={fragrance => addToVault(fragrance, {replacesScreen: true})}
-          onClose={() => setIsSearchOpen(false)}
-        />
       )}
     </Screen>
   );

@@ -4,6 +4,7 @@ import Button from '../../components/Button';
 import {useDevice} from '../../device/DeviceContext';
 import {usePermission} from '../../device/usePermission';
 import {spacing} from '../../theme';
+import AddBottleButton from '../Vault/shelf/AddBottleButton';
 import {useRequireScan} from './useOpenScan';
 
 /** @param camera The result of `usePermission('camera')`. */
@@ -12,7 +13,6 @@ export default function ScanActions({
   hasCandidates,
   canSendPhoto,
   onPhoto,
-  onSearch,
 }) {
   const {picker} = useDevice();
   const photos = usePermission('photos');
@@ -49,12 +49,12 @@ export default function ScanActions({
           />
         )}
       </View>
-      <Button
+      <AddBottleButton
         label="Search by name"
         icon="magnify"
         variant="text"
         isCompact
-        onPress={onSearch}
+        status="owned"
       />
     </>
   );

@@ -1,0 +1,31 @@
+import {parseSize} from '@spritzfolk/rules/bottleInput';
+
+const MIN_CONFIDENCE = 0.7;
+const MAX_LABEL_SIZE_ML = 1000;
+// The model confuses 0 with O, 5 with S, and the l of "ml" with 1 and I.
+const METRIC_SIZE =
+  /(?<![\d.,a-df-z])((?:[1-9]|s(?=[0o]))[\do]{0,3}(?:[.,]\d)?) ?m[l1i](?![a-df-z])/i;
+const OUNCE_SIZE = /(?<![\d.,])(\d(?:[.,]\d\d?)?) ?(?:f[l1i]\.? ?)?[o0]z/i;
+
+function findSizes(texts, pattern, unit) {
+  return texts
+    .map(text => text.match(pattern)?.[1])
+    .filter(Boolean)
+    .map(amount => amount.replace(/o/gi, '0').replace(/s/i, '5'))
+    .map(amount => parseSize(`${amount} ${unit}`).value)
+    .filter(sizeMl => sizeMl <= MAX_LABEL_SIZE_ML);
+}
+
+/** The size in ml that `lines` state most often, or null. */
+export function findLabelSize(lines) {
+  const texts = lines
+    .filter(line => line.confidence >= MIN_CONFIDENCE)
+    .map(line => line.text);
+  const metricSizes = findSizes(texts, METRIC_SIZE, 'ml');
+  const sizes =
+    metricSizes.length > 0 ? metricSizes : findSizes(texts, OUNCE_SIZE, 'oz');
+  const countReadings = size => sizes.filter(other => other === size).length;
+  return (
+    sizes.toSorted((a, b) => countReadings(b) - countReadings(a))[0] ?? null
+  );
+}
