@@ -1,5 +1,6 @@
 import {FREE_BOTTLE_LIMIT} from '@spritzfolk/rules/bottles';
 import {FREE_DUPE_COUNT} from '@spritzfolk/rules/dupes';
+import {FREE_SCAN_LIMIT} from '@spritzfolk/rules/scans';
 
 /** `id` is the Paywall's `feature` parameter. `title` and `message` head the screen. */
 export const PRO_FEATURES = [
@@ -15,7 +16,7 @@ export const PRO_FEATURES = [
     icon: 'line-scan',
     label: 'Unlimited label scans',
     title: 'Keep scanning labels',
-    message: 'Add every bottle with the camera. Pro has no limit on scans.',
+    message: `A free account has ${FREE_SCAN_LIMIT} scans. Pro has no limit.`,
   },
   {
     id: 'dupes',
@@ -35,7 +36,7 @@ export const PRO_FEATURES = [
     id: 'analytics',
     icon: 'chart-bar',
     label: 'Cost-per-wear analytics',
-    title: 'See what earns its place',
+    title: 'Track your cost per wear',
     message:
       'Chart each bottle’s wears per month and its cost per wear over time.',
   },

@@ -40,7 +40,7 @@ function SubscriptionWarning() {
   return (
     <Notice
       icon="credit-card-outline"
-      message={`Deleting your account doesn’t cancel your Pro subscription. Cancel it in ${store.name} to stop being charged, or restore it to a new account.`}>
+      message={`Deleting your account doesn’t cancel a Pro subscription. If yours still renews, cancel it in ${store.name} or restore it to a new account.`}>
       <Button
         label="Manage subscription"
         variant="secondary"

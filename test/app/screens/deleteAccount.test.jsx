@@ -63,7 +63,7 @@ test('a failed deletion shows the error and can be tried again', async () => {
 test('a subscriber is warned to cancel in the store', async () => {
   await openDeleteAccount({isPro: true});
   expect(
-    await screen.findByText(/doesn’t cancel your Pro subscription/),
+    await screen.findByText(/doesn’t cancel a Pro subscription/),
   ).toBeOnTheScreen();
 });
 

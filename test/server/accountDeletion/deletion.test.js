@@ -2,19 +2,15 @@ import assert from 'node:assert/strict';
 import {after, before, beforeEach, mock, test} from 'node:test';
 
 import {signIn} from '../../../dev/server/apiClient.js';
-import {createReceiptAuthority} from '../../../dev/server/receiptAuthority.js';
-import {createTransaction} from '../../../dev/server/storeEvents.js';
 import {purgeAccount} from '../../../server/features/accountDeletion/purge.js';
+import {APP_STORE_VARIABLES, createReceipt} from '../../support/appStore.js';
 import {createPhoto} from '../../support/media.js';
 import {startTestServer} from '../../support/server.js';
 
-let authority, server, purgeJob, member, other;
+let server, purgeJob, member, other;
 
 before(async () => {
-  authority = await createReceiptAuthority();
-  server = await startTestServer({
-    variables: {APP_STORE_ROOT_CERTIFICATE: authority.rootCertificate},
-  });
+  server = await startTestServer({variables: APP_STORE_VARIABLES});
   // Each test decides when the purge runs.
   purgeJob = mock.method(
     server.app.jobs.handlers,
@@ -54,10 +50,10 @@ test('the e-mail address starts a new account at once', async () => {
 });
 
 test('the purchase can be restored to another account at once, and survives the purge', async () => {
-  const token = await authority.signTransaction(createTransaction('yearly'));
-  await member.post('/me/receipts', {store: 'appStore', token});
+  const receipt = await createReceipt();
+  await member.post('/me/receipts', receipt);
   await member.delete('/me');
-  await other.post('/me/receipts', {store: 'appStore', token});
+  await other.post('/me/receipts', receipt);
   await purgeAccount(server.db, member.id);
   assert.equal((await other.get('/me')).pro.active, true);
 });

@@ -3,9 +3,8 @@ import {randomUUID} from 'node:crypto';
 import {readdir} from 'node:fs/promises';
 import {after, before, test} from 'node:test';
 
-import {createReceiptAuthority} from '../../../dev/server/receiptAuthority.js';
-import {createTransaction} from '../../../dev/server/storeEvents.js';
 import {raw, sql} from '../../../server/core/database.js';
+import {APP_STORE_VARIABLES, createReceipt} from '../../support/appStore.js';
 import {startFakeApple} from '../../support/fakeApple.js';
 import {createPhoto} from '../../support/media.js';
 import {startTestServer} from '../../support/server.js';
@@ -16,7 +15,7 @@ const USER_ID = '987654321012345';
 const MARKER = 'zqxmarker';
 const CLIENT_ID = randomUUID();
 
-let apple, authority, server, tablesBeforePurge;
+let apple, server, tablesBeforePurge;
 
 async function createAccountData(member) {
   const avatar = await member.upload('/media', await createPhoto());
@@ -25,8 +24,8 @@ async function createAccountData(member) {
   await server.guest.post('/auth/code', {email: member.email});
   const claims = {sub: MARKER, email: member.email, email_verified: true};
   await server.guest.post('/auth/apple', await apple.createCredential(claims));
-  const token = await authority.signTransaction(createTransaction('yearly'));
-  await member.post('/me/receipts', {store: 'appStore', token});
+  const receipt = await createReceipt();
+  await member.post('/me/receipts', receipt);
 }
 
 async function createSocialData(member) {
@@ -110,11 +109,10 @@ async function listMediaFiles() {
 
 before(async () => {
   apple = await startFakeApple();
-  authority = await createReceiptAuthority();
   server = await startTestServer({
     variables: {
       ...apple.variables,
-      APP_STORE_ROOT_CERTIFICATE: authority.rootCertificate,
+      ...APP_STORE_VARIABLES,
     },
   });
   await server.db.execute(

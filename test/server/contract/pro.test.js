@@ -1,26 +1,18 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 
-import {createReceiptAuthority} from '../../../dev/server/receiptAuthority.js';
 import {createTransaction} from '../../../dev/server/storeEvents.js';
+import {APP_STORE_VARIABLES, createReceipt} from '../../support/appStore.js';
 import {describeContract} from '../../support/contract.js';
 import {startFakeApple} from '../../support/fakeApple.js';
 
-const authority = await createReceiptAuthority();
 const apple = await startFakeApple();
 after(() => apple.close());
 
 const variables = {
   ...apple.variables,
-  APP_STORE_ROOT_CERTIFICATE: authority.rootCertificate,
+  ...APP_STORE_VARIABLES,
 };
-
-async function createReceipt(transaction = createTransaction('monthly')) {
-  return {
-    store: 'appStore',
-    token: await authority.signTransaction(transaction),
-  };
-}
 
 describeContract(
   'pro',

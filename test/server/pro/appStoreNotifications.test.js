@@ -3,6 +3,11 @@ import {after, before, beforeEach, test} from 'node:test';
 
 import {createReceiptAuthority} from '../../../dev/server/receiptAuthority.js';
 import {createTransaction} from '../../../dev/server/storeEvents.js';
+import {
+  APP_STORE_VARIABLES,
+  authority,
+  createReceipt,
+} from '../../support/appStore.js';
 import {startTestServer} from '../../support/server.js';
 
 const DAY_MS = 86_400_000;
@@ -17,13 +22,10 @@ const REFUND = {revocationDate: getDayTimestamp(-1)};
 const EXPIRY = {expiresDate: getDayTimestamp(-1)};
 const GRACE_PERIOD = {gracePeriodExpiresDate: getDayTimestamp(15)};
 
-let authority, server, member, transaction, receipt;
+let server, member, transaction, receipt;
 
 before(async () => {
-  authority = await createReceiptAuthority();
-  server = await startTestServer({
-    variables: {APP_STORE_ROOT_CERTIFICATE: authority.rootCertificate},
-  });
+  server = await startTestServer({variables: APP_STORE_VARIABLES});
 });
 after(() => server.close());
 beforeEach(async () => {
@@ -37,11 +39,8 @@ beforeEach(async () => {
   await member.post('/me/receipts', receipt);
 });
 
-async function signReceipt(changes) {
-  return {
-    store: 'appStore',
-    token: await authority.signTransaction({...transaction, ...changes}),
-  };
+function signReceipt(changes) {
+  return createReceipt({...transaction, ...changes});
 }
 
 function signNotification(type, changes, renewalInfo) {

@@ -3,15 +3,13 @@ import {after, before, beforeEach, test} from 'node:test';
 
 import {createReceiptAuthority} from '../../../dev/server/receiptAuthority.js';
 import {createTransaction} from '../../../dev/server/storeEvents.js';
+import {APP_STORE_VARIABLES, authority} from '../../support/appStore.js';
 import {startTestServer} from '../../support/server.js';
 
-let authority, server, member, transaction;
+let server, member, transaction;
 
 before(async () => {
-  authority = await createReceiptAuthority();
-  server = await startTestServer({
-    variables: {APP_STORE_ROOT_CERTIFICATE: authority.rootCertificate},
-  });
+  server = await startTestServer({variables: APP_STORE_VARIABLES});
 });
 after(() => server.close());
 beforeEach(async () => {

@@ -4,6 +4,7 @@ import {after, before, beforeEach, test} from 'node:test';
 
 import {PRODUCT_IDS} from '@spritzfolk/rules/pro';
 
+import {createGooglePlay} from '../../../server/features/pro/googlePlay.js';
 import {startFakeGooglePlay} from '../../support/fakeGooglePlay.js';
 import {startTestServer} from '../../support/server.js';
 
@@ -118,6 +119,15 @@ test('a purchase that is not yet paid for is refused', async () => {
 test('a purchase of another product is refused', async () => {
   purchase.lineItems[0].productId = 'com.spritzfolk.tip';
   await assert.rejects(submitReceipt(purchase), {code: 'invalid_receipt'});
+});
+
+test('a licence tester’s purchase is refused when sandbox purchases are off', async () => {
+  purchase.testPurchase = {};
+  const store = createGooglePlay({
+    ...server.app.settings,
+    acceptsSandboxPurchases: false,
+  });
+  assert.equal(await store.verifyReceipt(purchase.token), null);
 });
 
 test('another member’s token is refused', async () => {
