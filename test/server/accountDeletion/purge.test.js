@@ -63,6 +63,10 @@ async function createVaultData(member) {
   await addBottle(member);
   await addWears(member, bottle.id, ['2026-08-10']);
   await server.runJob('record_value_snapshots');
+  // The scan route would load the text recognition models.
+  await server.db.execute(sql`
+    insert into scans (user_id, candidate_ids) values (${member.id}, '{}')
+  `);
 }
 
 async function createModerationData(member) {
