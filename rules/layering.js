@@ -43,8 +43,7 @@ function findCoveringPartners(values) {
   return partnerSets;
 }
 
-/** For each fragrance, the bit set of itself and those that share too many accords. */
-function findExcludedPartners(fragrances) {
+function indexAccords(fragrances) {
   const bitSetsByAccord = new Map();
   fragrances.forEach(({accords}, index) => {
     const bit = createBit(index);
@@ -52,34 +51,48 @@ function findExcludedPartners(fragrances) {
       bitSetsByAccord.set(accord, (bitSetsByAccord.get(accord) ?? 0n) | bit);
     }
   });
-  return fragrances.map(({accords}, index) => {
-    const bitSets = accords.map(accord => bitSetsByAccord.get(accord));
-    return createBit(index) | intersectAtLeast(MAX_SHARED_ACCORDS + 1, bitSets);
-  });
+  return bitSetsByAccord;
 }
 
-/** Removes pairs from `partnerSets` in rounds that use each fragrance once, for variety. */
-function takeIndexPairs(partnerSets, maxCount) {
-  const indexPairs = [];
-  while (indexPairs.length < maxCount && partnerSets.some(Boolean)) {
-    let unused = ~0n;
-    for (const index of partnerSets.keys()) {
-      const partners = partnerSets[index] & unused;
-      if (
-        indexPairs.length < maxCount &&
-        partners &&
-        unused & createBit(index)
-      ) {
+/** Returns `findPartners(index, coveredCount)`, for exactly that coverage. */
+function createPartnerFinder(fragrances, topDimensions) {
+  const bitSetsByAccord = indexAccords(fragrances);
+  const setsByDimension = topDimensions.map(dimension =>
+    findCoveringPartners(fragrances.map(({dims}) => dims[dimension])),
+  );
+  return (index, coveredCount) => {
+    const coveringSets = setsByDimension.map(partnerSets => partnerSets[index]);
+    const accordSets = fragrances[index].accords.map(accord =>
+      bitSetsByAccord.get(accord),
+    );
+    const excluded =
+      createBit(index) |
+      intersectAtLeast(coveredCount + 1, coveringSets) |
+      intersectAtLeast(MAX_SHARED_ACCORDS + 1, accordSets);
+    return intersectAtLeast(coveredCount, coveringSets) & ~excluded;
+  };
+}
+
+/** Yields each pair once, in rounds that use no fragrance twice, for variety. */
+function* generatePairs(fragrances, findPartners) {
+  const partnerSets = [];
+  const pairedSets = fragrances.map(() => 0n);
+  let usedInRound;
+  do {
+    usedInRound = 0n;
+    for (const index of fragrances.keys()) {
+      partnerSets[index] ??= findPartners(index);
+      const partners = partnerSets[index] & ~(pairedSets[index] | usedInRound);
+      if (partners && !(usedInRound & createBit(index))) {
         const partnerIndex = findLowestIndex(partners);
-        const otherBits = ~(createBit(index) | createBit(partnerIndex));
-        partnerSets[index] &= otherBits;
-        partnerSets[partnerIndex] &= otherBits;
-        unused &= otherBits;
-        indexPairs.push([index, partnerIndex]);
+        const pair = createBit(index) | createBit(partnerIndex);
+        pairedSets[index] |= pair;
+        pairedSets[partnerIndex] |= pair;
+        usedInRound |= pair;
+        yield [fragrances[index], fragrances[partnerIndex]];
       }
     }
-  }
-  return indexPairs;
+  } while (usedInRound);
 }
 
 function createIdea([first, second], topDimensions) {
@@ -101,31 +114,18 @@ function createIdea([first, second], topDimensions) {
 export function findLayeringIdeas(ownedFragrances, profile) {
   const fragrances = ownedFragrances.filter(({kind}) => kind === 'fragrance');
   const topDimensions = findTopDimensions(profile);
-  const excludedSets = findExcludedPartners(fragrances);
-  const setsByDimension = topDimensions.map(dimension =>
-    findCoveringPartners(fragrances.map(({dims}) => dims[dimension])),
-  );
-
-  function findPartners(index, coveredCount) {
-    const bitSets = setsByDimension.map(partnerSets => partnerSets[index]);
-    return (
-      intersectAtLeast(coveredCount, bitSets) &
-      ~intersectAtLeast(coveredCount + 1, bitSets) &
-      ~excludedSets[index]
-    );
-  }
-
-  const indexPairs = [];
+  const findPartners = createPartnerFinder(fragrances, topDimensions);
+  const ideas = [];
   for (const coveredCount of COVERED_COUNTS) {
-    const missingCount = MAX_IDEAS - indexPairs.length;
-    if (missingCount > 0) {
-      const partnerSets = [...fragrances.keys()].map(index =>
-        findPartners(index, coveredCount),
-      );
-      indexPairs.push(...takeIndexPairs(partnerSets, missingCount));
+    const pairs = generatePairs(fragrances, index =>
+      findPartners(index, coveredCount),
+    );
+    for (const pair of pairs) {
+      ideas.push(createIdea(pair, topDimensions));
+      if (ideas.length === MAX_IDEAS) {
+        return ideas;
+      }
     }
   }
-  return indexPairs.map(([first, second]) =>
-    createIdea([fragrances[first], fragrances[second]], topDimensions),
-  );
+  return ideas;
 }

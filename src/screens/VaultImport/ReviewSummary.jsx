@@ -1,44 +1,13 @@
-import {CURRENCY_NAMES} from '@spritzfolk/rules/money';
-import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import ActionSheet from '../../components/ActionSheet';
-import Chip, {ChipGroup} from '../../components/Chip';
 import Text from '../../components/Text';
 import {pluralize} from '../../format';
 import {spacing} from '../../theme';
+import CurrencyChip from './CurrencyChip';
 import FreeLimitNotice from './FreeLimitNotice';
 
 function hasAssumedCurrency({row}) {
   return row.isCurrencyAssumed && row.purchasePrice !== null;
-}
-
-function CurrencyChip({currency, onUpdateDrafts}) {
-  const [isChoosing, setIsChoosing] = useState(false);
-
-  function changeCurrency(code) {
-    onUpdateDrafts(({row}) => row.isCurrencyAssumed && {currency: code});
-  }
-
-  return (
-    <ChipGroup>
-      <Chip
-        label={`Prices read as ${currency}`}
-        icon="pencil-outline"
-        onPress={() => setIsChoosing(true)}
-      />
-      {isChoosing && (
-        <ActionSheet
-          title="Currency"
-          actions={[...CURRENCY_NAMES].map(([code, name]) => ({
-            label: `${name} (${code})`,
-            onPress: () => changeCurrency(code),
-          }))}
-          onClose={() => setIsChoosing(false)}
-        />
-      )}
-    </ChipGroup>
-  );
 }
 
 export default function ReviewSummary({
@@ -68,7 +37,9 @@ export default function ReviewSummary({
       {assumedCurrency && (
         <CurrencyChip
           currency={assumedCurrency}
-          onUpdateDrafts={onUpdateDrafts}
+          onChange={currency =>
+            onUpdateDrafts(({row}) => row.isCurrencyAssumed && {currency})
+          }
         />
       )}
       {overLimitDrafts.size > 0 && (

@@ -92,7 +92,8 @@ test("a row's size can be corrected", async () => {
 test('an assumed currency can be changed', async () => {
   await previewRows('Creed,Aventus,50,200');
   await tapButton('Prices read as USD');
-  await tapButton(/EUR/);
+  await fillField('Currency', 'eur');
+  await tapButton('Done');
   expect(await screen.findByText('50 ml · €200.00')).toBeOnTheScreen();
 });
 
