@@ -1,3 +1,4 @@
+import {getSizeUnit} from '@spritzfolk/rules/bottles';
 import {SAVINGS_SIZE_ML} from '@spritzfolk/rules/dupes';
 import {formatMoney} from '@spritzfolk/rules/money';
 
@@ -8,13 +9,8 @@ export function formatScentList(names) {
   return capitalize(names.join(', '));
 }
 
-/** The library prices candles by weight. */
-function getPriceUnit({kind}) {
-  return kind === 'candle' ? 'g' : 'ml';
-}
-
 /** The estimated retail price of the amount that savings are quoted for. */
 export function formatRetailPrice(fragrance) {
   const price = formatMoney(fragrance.retailPricePerMl * SAVINGS_SIZE_ML);
-  return `${price} per ${SAVINGS_SIZE_ML} ${getPriceUnit(fragrance)}`;
+  return `${price} per ${SAVINGS_SIZE_ML} ${getSizeUnit(fragrance.kind)}`;
 }
