@@ -25,6 +25,7 @@ import {
  */
 
 const IMMUTABLE_FIELDS = ['createdAt', 'bottleId'];
+const NOT_FOUND_MESSAGE = 'This isn’t in your Vault.';
 
 class RejectedWriteError extends Error {
   constructor(code, message) {
@@ -50,7 +51,7 @@ function mergeRecord(vault, write) {
   const {collection, recordId, updatedAt} = write;
   const record = vault[collection].get(recordId);
   if (!record && !canCreateRecord(write)) {
-    throw new RejectedWriteError('not_found', 'This isn’t in your Vault.');
+    throw new RejectedWriteError('not_found', NOT_FOUND_MESSAGE);
   }
   return mergeFields(
     record ?? {id: recordId},
@@ -111,7 +112,7 @@ function applyWearWrite(vault, write, context) {
   const wear = mergeRecord(vault, write);
   const bottle = vault.bottles.get(wear.bottleId);
   if (!bottle) {
-    throw new RejectedWriteError('not_found', 'This isn’t in your Vault.');
+    throw new RejectedWriteError('not_found', NOT_FOUND_MESSAGE);
   }
   // A wear outweighs an earlier deletion of its bottle, whichever arrives first.
   const bottleFields = write.fields.isDeleted ? {} : {isDeleted: false};

@@ -47,7 +47,11 @@ export function applyWrites(vault, writes, {isPro, library}) {
   };
 }
 
-export function listChanges(vault, sinceRevision, {library, pageSize = 500}) {
+export function listChanges(
+  vault,
+  sinceRevision,
+  {library, libraryVersion = 1, pageSize = 500},
+) {
   const revision = Math.min(vault.revision, sinceRevision + pageSize);
   const listRecords = collection =>
     [...vault[collection].values()].filter(
@@ -57,7 +61,7 @@ export function listChanges(vault, sinceRevision, {library, pageSize = 500}) {
     ...buildResponse(listRecords, library),
     revision,
     hasMore: revision < vault.revision,
-    libraryVersion: 1,
+    libraryVersion,
   };
 }
 
@@ -69,12 +73,12 @@ export function registerVaultRoutes(app, state) {
     }),
   );
 
-  app.get('/vault/changes', ({viewer, query}) => ({
-    ...listChanges(getVault(viewer), Number(query.sinceRevision ?? 0), {
+  app.get('/vault/changes', ({viewer, query}) =>
+    listChanges(getVault(viewer), Number(query.sinceRevision ?? 0), {
       library: state.fragrances,
+      libraryVersion: state.libraryVersion,
     }),
-    libraryVersion: state.libraryVersion ?? 1,
-  }));
+  );
 
   app.get('/vault/fragrances', () => ({
     items: state.fragrances,

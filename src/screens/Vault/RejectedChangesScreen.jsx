@@ -56,34 +56,37 @@ export default function RejectedChangesScreen() {
     ({rejection}) => rejection.code === 'pro_required',
   );
 
+  const discardAllButton = (
+    <IconButton
+      icon="delete-sweep-outline"
+      label="Discard all"
+      onPress={() =>
+        setDiscardedIds(changes.flatMap(change => change.writeIds))
+      }
+    />
+  );
   const footer = (
-    <>
+    <View style={styles.buttons}>
+      <Button
+        label="Try again"
+        variant={needsPro ? 'secondary' : 'primary'}
+        onPress={() => dispatch(rejectedWritesRetried())}
+        style={styles.button}
+      />
       {needsPro && (
         <Button
-          label="Save them with Pro"
+          label="Save with Pro"
           onPress={() => navigation.navigate('Paywall', {feature: 'vault'})}
+          style={styles.button}
         />
       )}
-      <View style={styles.buttons}>
-        <Button
-          label="Discard all"
-          variant="secondary"
-          onPress={() =>
-            setDiscardedIds(changes.flatMap(change => change.writeIds))
-          }
-          style={styles.button}
-        />
-        <Button
-          label="Try again"
-          variant="secondary"
-          onPress={() => dispatch(rejectedWritesRetried())}
-          style={styles.button}
-        />
-      </View>
-    </>
+    </View>
   );
   return (
-    <Screen title="Changes not saved" footer={changes.length > 0 && footer}>
+    <Screen
+      title="Changes not saved"
+      actions={changes.length > 1 && discardAllButton}
+      footer={changes.length > 0 && footer}>
       <FlashList
         data={changes}
         keyExtractor={change => change.id}

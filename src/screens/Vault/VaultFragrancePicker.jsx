@@ -5,9 +5,13 @@ import FragrancePicker from '../../components/fragrance/FragrancePicker';
 import FragranceRow from '../../components/fragrance/FragranceRow';
 import ListRow from '../../components/ListRow';
 import Text from '../../components/Text';
-import {selectPrivateFragrances} from '../../store/vault/selectors';
+import {selectIsOnline} from '../../store/connection/slice';
+import {
+  selectPrivateFragrances,
+  selectVault,
+} from '../../store/vault/selectors';
 
-const MAX_PRIVATE_MATCHES = 2;
+const MAX_LOCAL_MATCHES = 2;
 const PRIVATE_LABEL = (
   <Text variant="eyebrow" color="primary">
     Private
@@ -21,25 +25,31 @@ function findMatches(fragrances, searchText) {
     return words.every(word => title.includes(word));
   };
   return searchText
-    ? fragrances.filter(isMatch).slice(0, MAX_PRIVATE_MATCHES)
+    ? fragrances.filter(isMatch).slice(0, MAX_LOCAL_MATCHES)
     : [];
 }
 
 /**
  * The library search, with the member's private fragrances under its results.
+ * Offline, the library fragrances that the Vault has stored are there too.
  * @param onCreate Called with the search text, to add a private fragrance.
  */
 export default function VaultFragrancePicker({onPick, onCreate, onClose}) {
   const privateFragrances = useSelector(selectPrivateFragrances);
+  const storedFragrances = useSelector(state => selectVault(state).fragrances);
+  const isOnline = useSelector(selectIsOnline);
+  const localFragrances = isOnline
+    ? privateFragrances
+    : [...privateFragrances, ...Object.values(storedFragrances)];
 
   function renderFooter(searchText) {
     return (
       <>
-        {findMatches(privateFragrances, searchText).map(fragrance => (
+        {findMatches(localFragrances, searchText).map(fragrance => (
           <FragranceRow
             key={fragrance.id}
             fragrance={fragrance}
-            accessory={PRIVATE_LABEL}
+            accessory={fragrance.isPrivate && PRIVATE_LABEL}
             onPress={() => {
               onClose();
               onPick(fragrance);

@@ -7,6 +7,7 @@ import ExportSheet from '../VaultImport/ExportSheet';
 import {useSyncWhileFocused} from './hooks';
 import Shelf from './shelf/Shelf';
 import {DEFAULT_VIEW} from './shelf/shelfView';
+import SyncStatusBar from './shelf/SyncStatusBar';
 import VaultBoundary from './VaultBoundary';
 
 /** The Scan tab: the hub of the Vault and the Dupe Finder. */
@@ -59,6 +60,7 @@ export default function VaultScreen() {
           hasOverview={!isSearching}
           onChangeView={changeView}
         />
+        <SyncStatusBar />
         {isExporting && <ExportSheet onClose={() => setIsExporting(false)} />}
       </VaultBoundary>
     </Screen>

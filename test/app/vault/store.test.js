@@ -183,6 +183,25 @@ describe('the low-juice reminder', () => {
   });
 });
 
+test('an edit on a slow clock outweighs the changes already synced', async () => {
+  const bottleId = await addBottle({fillPct: 80});
+  const trueTime = Date.now();
+  jest.setSystemTime(trueTime - 3_600_000);
+  const edit = app.updateBottle(bottleId, {fillPct: 30});
+  jest.setSystemTime(trueTime);
+  await phone.dispatch(edit);
+  expect(server.vault.bottles.get(bottleId).fillPct).toBe(30);
+});
+
+test('a bottle refused at the cap is saved once Pro is active', async () => {
+  server.options.isPro = false;
+  await phone.dispatch(app.addBottles(Array(11).fill({fragrance: AVENTUS})));
+  expect(phone.listBottles()).toHaveLength(10);
+  server.options.isPro = true;
+  await phone.dispatch(app.accountReceived(USER));
+  expect(server.vault.bottles.size).toBe(11);
+});
+
 test('a synced wear changes the identity of its own bottle only', async () => {
   const wornId = await addBottle();
   const otherId = await addBottle();

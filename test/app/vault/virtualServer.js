@@ -22,6 +22,7 @@ export function createVirtualServer(user, pageSize) {
   };
   return {
     vault,
+    options,
     handleRequest: config => ({
       status: 200,
       data: JSON.stringify(routes[config.url]?.(config)),

@@ -32,14 +32,28 @@ function buildLinePath(points) {
 /** @param points At least two `{date, value}`, oldest first. */
 export default function LineChart({title, points, formatValue, height}) {
   const linePath = buildLinePath(points);
-  const [firstCaption, lastCaption] = [points[0], points.at(-1)].map(
-    ({date, value}) => `${formatValue(value)} on ${formatDay(date)}`,
-  );
+  const [firstPoint, lastPoint] = [points[0], points.at(-1)];
+  const describePoint = ({date, value}) =>
+    `${formatValue(value)} on ${formatDay(date)}`;
+
+  function renderCaption({date, value}, align) {
+    return (
+      <View style={styles.caption}>
+        <Text variant="caption" align={align}>
+          {formatValue(value)}
+        </Text>
+        <Text variant="caption" color="textSecondary" align={align}>
+          {formatDay(date)}
+        </Text>
+      </View>
+    );
+  }
+
   return (
     <View
       accessible
       role="img"
-      aria-label={`${title}: from ${firstCaption} to ${lastCaption}`}
+      aria-label={`${title}: from ${describePoint(firstPoint)} to ${describePoint(lastPoint)}`}
       style={styles.chart}>
       <Svg
         width="100%"
@@ -61,16 +75,8 @@ export default function LineChart({title, points, formatValue, height}) {
         />
       </Svg>
       <View style={styles.captions}>
-        <Text variant="caption" color="textSecondary" style={styles.caption}>
-          {firstCaption}
-        </Text>
-        <Text
-          variant="caption"
-          color="textSecondary"
-          align="right"
-          style={styles.caption}>
-          {lastCaption}
-        </Text>
+        {renderCaption(firstPoint, 'left')}
+        {renderCaption(lastPoint, 'right')}
       </View>
     </View>
   );

@@ -95,6 +95,7 @@ const styles = StyleSheet.create({
   header: {
     gap: spacing.sm,
     paddingHorizontal: CARD_PADDING,
+    paddingTop: spacing.xs,
     paddingBottom: spacing.md,
   },
 });

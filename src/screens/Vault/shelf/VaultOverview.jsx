@@ -9,8 +9,8 @@ import Touchable from '../../../components/Touchable';
 import {colors, radii, spacing} from '../../../theme';
 import {useOpenScan} from '../../CameraScan/useOpenScan';
 import AddBottleButton from './AddBottleButton';
-import SyncNotices from './SyncNotices';
 import ValueSummary from './ValueSummary';
+import VaultNotices from './VaultNotices';
 
 const TOOLS = [
   {label: 'Dupe Finder', icon: 'compare-horizontal', screen: 'DupeFinder'},
@@ -24,7 +24,7 @@ function VaultOverview() {
   return (
     <View style={styles.overview}>
       <ValueSummary />
-      <SyncNotices />
+      <VaultNotices />
       <View style={styles.row}>
         <Button label="Scan a label" onPress={openScan} style={styles.column} />
         <AddBottleButton
