@@ -2,8 +2,7 @@ import {ACCORDS, deriveDimensions} from './accords.js';
 import {isBlank} from './text.js';
 import {validateVaultText} from './vaultText.js';
 
-export const MAX_PRIVATE_ACCORDS = 8;
-
+const MAX_PRIVATE_ACCORDS = 8;
 const MAX_NAME_CHARACTERS = 120;
 const MAX_RETAIL_PRICE_PER_ML = 9999;
 

@@ -5,6 +5,8 @@ function loadApp(adapter) {
   let app;
   jest.isolateModules(() => {
     require('axios').defaults.adapter = adapter;
+    // The push saga invalidates a cache tag that this module registers.
+    require('../../../src/queries/notifications');
     app = {
       ...require('../../../src/store/createStore'),
       ...require('../../../src/store/session/slice'),
