@@ -7,6 +7,7 @@ import {Type} from '../../core/schemas.js';
 import {receiveFile} from '../../core/uploads.js';
 import {previewTable} from './preview.js';
 import {Preview} from './schemas.js';
+import {sendPreview} from './serialization.js';
 import {createSheetReader} from './sheet/reader.js';
 
 const PREVIEWS_PER_MEMBER = {
@@ -22,8 +23,14 @@ async function limitPreviewRate({scope}) {
 export default async function registerVaultImportRoutes(app) {
   const reader = createSheetReader();
   app.addHook('onClose', reader.close);
-  const previewSource = async ({catalog}, source) =>
-    previewTable(await reader.readTable(source), catalog);
+
+  async function respondWithPreview(reply, source) {
+    const table = await reader.readTable(source);
+    return sendPreview(
+      reply,
+      await previewTable(table, reply.request.scope.catalog),
+    );
+  }
 
   app.post('/vault/import/preview', {
     schema: {
@@ -33,9 +40,9 @@ export default async function registerVaultImportRoutes(app) {
       response: {200: Preview},
     },
     onRequest: limitPreviewRate,
-    async handler(request) {
+    async handler(request, reply) {
       const bytes = await receiveFile(request, MAX_SHEET_BYTES, buffer);
-      return previewSource(request.scope, {bytes});
+      return respondWithPreview(reply, {bytes});
     },
   });
 
@@ -47,6 +54,6 @@ export default async function registerVaultImportRoutes(app) {
       response: {200: Preview},
     },
     onRequest: limitPreviewRate,
-    handler: ({body, scope}) => previewSource(scope, {text: body.text}),
+    handler: ({body}, reply) => respondWithPreview(reply, {text: body.text}),
   });
 }

@@ -13,7 +13,7 @@ const PrivateFields = Type.Object(
   {description: 'The row as a private fragrance. Null without a usable name.'},
 );
 
-const PreviewRow = Type.Object({
+export const PreviewRow = Type.Object({
   rowNumber: Type.Integer(),
   house: Type.String(),
   name: Type.String(),

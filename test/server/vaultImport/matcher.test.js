@@ -93,6 +93,13 @@ const MATCHED_ROWS = [
     'Dior Homme Intense EDP',
   ],
   ['the house repeated in the name', 'Creed', 'Creed Aventus', 'Aventus EDP'],
+  ['a glued concentration', 'Dior', 'SauvageEDP', 'Sauvage EDP'],
+  [
+    'a misspelled concentration',
+    'Dior',
+    'Sauvage eau de toillete',
+    'Sauvage EDT',
+  ],
   ['a nickname', 'Dior', 'DHI', 'Dior Homme Intense EDP'],
   [
     'a line after the house',

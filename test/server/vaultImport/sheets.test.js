@@ -66,7 +66,7 @@ for (const [description, contents] of Object.entries(EQUIVALENT_SHEETS)) {
 }
 
 const COLUMN_CASES = [
-  ['Size (oz)', ['1', '3.4'], 'sizeMl', [30, 100]],
+  ['Amount (oz)', ['1', '3.4'], 'sizeMl', [30, 100]],
   ['Size', ['1.7', '1', '200'], 'sizeMl', [50, 30, 200]],
   ['Size (ml)', ['1.7', 'n/a'], 'sizeMl', [1.7, null]],
   ['Size', ['10 ml decant', 'Sample'], 'format', ['decant', 'sample']],
@@ -118,6 +118,14 @@ test('a sheet grouped by house applies the house to the rows under it', async ()
   assert.deepEqual(
     [rows[2].house, rows[2].fragrance],
     ['Backyard Blends', null],
+  );
+});
+
+test('a heading in a list gives its house to the lines under it', async () => {
+  const {rows} = await previewFile('Chanel:\nBoy\nSummer:\nCK One');
+  assert.deepEqual(
+    rows.map(row => row.fragrance.house),
+    ['Chanel', 'Calvin Klein'],
   );
 });
 

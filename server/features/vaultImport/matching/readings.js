@@ -19,6 +19,14 @@ const SUFFIXES = [
   [/ (?:perfume|fragrance|cologne absolue)$/, {}],
 ];
 
+/** For "SauvageEDT", "E.D.P." and "Eau de Toillete". */
+function normalizeConcentrations(text) {
+  return text
+    .replace(/([a-z])(E[Dd][PTC])\b/, '$1 $2')
+    .replace(/\be\.d\.([ptc])\b/i, 'ed$1')
+    .replace(/\b(?:eau d[eu] )?toil+et+e?\b/i, 'edt');
+}
+
 function extractYear(reading) {
   const match = reading.phrase.match(YEAR_PATTERN);
   if (!match) {
@@ -52,8 +60,9 @@ export function expandReading(reading) {
  * @returns `[{phrase, concentration?, kind?, year?}]`
  */
 export function listReadings(text) {
-  const fullPhrase = createPhrase(text);
-  const concentration = fullPhrase.match(EAU_PATTERN)?.at(-1).toUpperCase();
+  const fullPhrase = createPhrase(normalizeConcentrations(text));
+  const [eau, conflictingEau] = new Set(fullPhrase.match(EAU_PATTERN));
+  const concentration = conflictingEau ? undefined : eau?.toUpperCase();
   const literalPhrase = removeFromPhrase(fullPhrase, EAU_PATTERN);
   const phrases = new Set([
     literalPhrase,

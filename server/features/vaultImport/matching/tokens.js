@@ -3,7 +3,7 @@ import {distance} from 'fastest-levenshtein';
 
 // Words that people add or omit without meaning another fragrance.
 const FILLER_PATTERN =
-  /\b(?:and(?: amp)?|et|the|by|edition|no(?= \d)|le(?= parfum\b))\b/g;
+  /\b(?:and(?: amp)?|et|the|by|edition|no?(?= \d)|l(?= ed[pt]\b)|le(?= parfum\b))\b/g;
 const GENDER_PATTERNS = {
   male: /\b(?:(?:pour|for) )?(?:hommes?|mens?|man|him|uomo)\b/,
   female: /\b(?:(?:pour|for) )?(?:femmes?|womens?|woman|her|donna)\b/,

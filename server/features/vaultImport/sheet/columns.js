@@ -94,6 +94,9 @@ export function detectColumns(table, library) {
     return (knownCount * cells.length) / (samples[index].length || 1);
   };
 
+  if (samples.length === 1) {
+    return {name: 0};
+  }
   const {name: nameIndexes, ...otherMatches} = matchHeaders(table.headers);
   const columns = {};
   const listUnusedColumns = () =>

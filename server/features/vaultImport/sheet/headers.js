@@ -24,6 +24,7 @@ const HEADER_PATTERNS = {
   size: [
     /^(?:(?:bottle|full|total|original) )?(?:size|volume|vol|capacity)$/,
     /^(?:ml|mls|oz|fl oz|ounces|grosse|inhalt|taille|contenance|tamano)$/,
+    /^(?:amount|quantity|qty|bottle) (?:in )?(?:fl )?(?:ml|oz)$/,
   ],
   fill: [
     /^(?:(?:amount|volume|juice) )?(?:left|remaining)(?: amount| volume)?$/,
@@ -50,7 +51,7 @@ const EXPORT_HEADER_PATTERNS = {
   retailPricePerMl: [/^retail price per$/],
 };
 
-/** "Bottle volume (ml)" gives "bottle volume". "Brand/House" gives both words. */
+/** Adds "bottle volume" for "Bottle volume (ml)", and both words of "Brand/House". */
 function listHeaderNames(header) {
   if (
     header.length > MAX_HEADER_LENGTH ||
@@ -58,7 +59,7 @@ function listHeaderNames(header) {
   ) {
     return [];
   }
-  return header
+  const shortNames = header
     .replace(/\([^)]*\)/g, ' ')
     .replace(/([a-z]{2})([A-Z])/g, '$1 $2')
     .split('/')
@@ -66,6 +67,7 @@ function listHeaderNames(header) {
     .map(
       name => name.replace(UNIT_PATTERN, '').replace(/ +/g, ' ').trim() || name,
     );
+  return [...shortNames, tokenizeName(header).join(' ')];
 }
 
 /** Returns `{[field]: columnIndexes}`, with the likeliest column first. */

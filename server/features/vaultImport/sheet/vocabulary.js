@@ -31,7 +31,7 @@ const VOCABULARY = {
 };
 const CHECK_MARK_PATTERN = /[✓✔✅☑★⭐❤♥*]/u;
 const VARIANT_PATTERN =
-  /^(?:(?:ed[ptc]|(?:pure |le )?parfum|pure perfume|extrait|elixir|intense|cologne|oil|mist|candle|diffuser|(?:hair|body|room|solid) \w+|after ?shave|deodorant|lotion)\b ?)+$/;
+  /^(?:(?:ed[ptc](?: spray)?|toilette|(?:pure |le )?parfum|pure perfume|extrait|elixir|intense|cologne|oil|mist|candle|diffuser|(?:hair|body|room|solid) \w+|after ?shave|deodorant|lotion)\b ?)+$/;
 
 /** The value of `field` that `cell` stands for, or null. */
 export function findValue(field, cell) {
