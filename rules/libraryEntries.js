@@ -5,7 +5,13 @@ import {fitsCharacterLimit} from './text.js';
 
 export const MAX_ACCORDS = 10;
 export const MAX_ORIGINALS = 5;
-export const POPULARITY_LEVELS = [1, 2, 3, 4, 5];
+export const POPULARITY_LABELS = new Map([
+  [1, 'Obscure'],
+  [2, 'Known'],
+  [3, 'Well known'],
+  [4, 'Popular'],
+  [5, 'Best-seller'],
+]);
 
 const MIN_ACCORDS = 3;
 const EARLIEST_YEAR = 1500;

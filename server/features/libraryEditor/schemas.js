@@ -2,7 +2,7 @@ import {ACCORDS} from '@spritzfolk/rules/accords';
 import {CONCENTRATIONS, KINDS, TIERS} from '@spritzfolk/rules/fragrances';
 import {
   MAX_ORIGINALS,
-  POPULARITY_LEVELS,
+  POPULARITY_LABELS,
 } from '@spritzfolk/rules/libraryEntries';
 import {RECORD_ID_PATTERN} from '@spritzfolk/rules/vaultWrites';
 
@@ -18,7 +18,7 @@ export const LibraryEntryInput = Type.Object(
     tier: Enum(TIERS),
     year: Nullable(Type.Integer()),
     retailPricePerMl: Type.Number(),
-    popularity: Type.Integer({enum: POPULARITY_LEVELS}),
+    popularity: Type.Integer({enum: [...POPULARITY_LABELS.keys()]}),
     accords: Type.Array(Enum(ACCORDS), {uniqueItems: true}),
     notes: Type.Array(Type.String()),
     labelKeywords: Type.Array(Type.String()),

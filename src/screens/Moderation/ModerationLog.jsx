@@ -9,23 +9,23 @@ import {formatDate} from '../../format';
 import {useListModerationLogInfiniteQuery} from '../../queries/moderation';
 import {describeLogEntry} from './logEntries';
 
-function findSubjectRoute({postId, fragranceId, userId}, currentUserId) {
+function findSubjectRoute({postId, fragranceId, userId}, listedUserId) {
   if (postId) {
     return {name: 'Post', params: {postId}};
   }
   if (fragranceId) {
     return {name: 'EditLibraryEntry', params: {fragranceId}};
   }
-  return userId && userId !== currentUserId
+  return userId && userId !== listedUserId
     ? {name: 'ModerateMember', params: {userId}}
     : null;
 }
 
-function LogRow({entry, currentUserId}) {
+function LogRow({entry, listedUserId}) {
   const navigation = useNavigation();
   const {icon, summary, actorName} = describeLogEntry(entry);
   const time = `${formatDate(entry.createdAt)}, ${format(entry.createdAt, 'HH:mm')}`;
-  const route = findSubjectRoute(entry, currentUserId);
+  const route = findSubjectRoute(entry, listedUserId);
   const linkProps = route
     ? {onPress: () => navigation.push(route.name, route.params)}
     : {accessory: null};
@@ -49,7 +49,7 @@ export default function ModerationLog({userId, header}) {
     <PagedList
       query={query}
       ListHeaderComponent={header}
-      renderItem={({item}) => <LogRow entry={item} currentUserId={userId} />}
+      renderItem={({item}) => <LogRow entry={item} listedUserId={userId} />}
       skeleton={<RowSkeleton />}
       emptyState={
         <EmptyState

@@ -42,11 +42,9 @@ describe('a new entry', () => {
     await tap('radio', 'Niche');
     await fillField('Retail price per ml', '1,25');
     await fillField('Notes', 'Sea salt, driftwood,');
-    await tapButton('Choose accords');
     for (const accord of ['Woody', 'Aquatic', 'Salty']) {
       await tap('checkbox', accord);
     }
-    await tapButton('Done');
     await tapButton('Add to the library');
 
     await screen.findByText('Quayside is in the library');

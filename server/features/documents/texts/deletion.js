@@ -33,7 +33,7 @@ export function buildDeletionDocument(contactEmail) {
         bullets: [
           'Other members’ replies to your posts, under “Post unavailable”.',
           'Reports you sent and entries in the moderators’ log, no longer linked to your name.',
-          'The store’s own record of a purchase, which you can restore to a new account.',
+          'The record of a Pro purchase, no longer linked to you. You can restore it to a new account.',
         ],
       },
     ],

@@ -37,6 +37,8 @@ export default function EditLibraryEntryScreen({route}) {
   }
   return (
     <EntryForm
+      // After a colleague's merge the id redirects, and the form must start again.
+      key={storedEntry.id}
       title="Edit fragrance"
       actions={
         <EntryMenu entry={storedEntry} onMerged={() => setIsMerged(true)} />

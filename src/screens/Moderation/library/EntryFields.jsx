@@ -1,112 +1,96 @@
+import {ACCORDS} from '@spritzfolk/rules/accords';
 import {CONCENTRATIONS, KINDS, TIERS} from '@spritzfolk/rules/fragrances';
-import {POPULARITY_LEVELS} from '@spritzfolk/rules/libraryEntries';
+import {POPULARITY_LABELS} from '@spritzfolk/rules/libraryEntries';
 
+import {
+  MultipleChoiceField,
+  SingleChoiceField,
+} from '../../../components/ChoiceFields';
+import {formatScentList} from '../../../components/fragrance/captions';
 import TextField from '../../../components/TextField';
 import {capitalize} from '../../../format';
-import ChoiceChips from '../ChoiceChips';
-import AccordsField from './AccordsField';
-import FieldGroup from './FieldGroup';
 import OriginalsField from './OriginalsField';
 
-function ChoiceField({label, choices, value, onChange, ...groupProps}) {
-  const options = choices.map(choice => ({
-    value: choice,
-    label: capitalize(String(choice ?? 'none')),
-  }));
-  return (
-    <FieldGroup label={label} {...groupProps}>
-      <ChoiceChips
-        label={label}
-        options={options}
-        value={value}
-        onChange={onChange}
-      />
-    </FieldGroup>
-  );
+function createOptions(values) {
+  return values.map(value => [value, capitalize(value ?? 'none')]);
 }
 
-export default function EntryFields({values, errors, onChange}) {
-  const bindText = name => ({
-    value: values[name],
-    onChangeText: text => onChange({[name]: text}),
-    autoCorrect: false,
-  });
-  const bindChoice = name => ({
-    value: values[name],
-    onChange: value => onChange({[name]: value}),
-  });
+export default function EntryFields({form: {values, setValue, getInputProps}}) {
   const isWearable = values.kind === 'fragrance';
+  const getChoiceProps = name => ({
+    value: values[name],
+    errorMessage: getInputProps(name).errorMessage,
+    onChange: value => setValue(name, value),
+  });
 
   return (
     <>
       <TextField
-        label="House"
-        {...bindText('house')}
+        label="Name"
         autoCapitalize="words"
-        errorMessage={errors.house}
+        autoCorrect={false}
+        {...getInputProps('name')}
       />
       <TextField
-        label="Name"
-        {...bindText('name')}
+        label="House"
         autoCapitalize="words"
-        errorMessage={errors.name}
+        autoCorrect={false}
+        {...getInputProps('house')}
       />
-      <ChoiceField label="Kind" choices={KINDS} {...bindChoice('kind')} />
+      <SingleChoiceField
+        label="Kind"
+        options={createOptions(KINDS)}
+        {...getChoiceProps('kind')}
+      />
       {isWearable && (
-        <ChoiceField
+        <SingleChoiceField
           label="Concentration"
-          choices={[...CONCENTRATIONS, null]}
-          {...bindChoice('concentration')}
+          options={createOptions([...CONCENTRATIONS, null])}
+          {...getChoiceProps('concentration')}
         />
       )}
-      <ChoiceField
+      <SingleChoiceField
         label="Tier"
-        choices={TIERS}
-        {...bindChoice('tier')}
-        errorMessage={errors.tier}
+        options={createOptions(TIERS)}
+        {...getChoiceProps('tier')}
       />
+      <TextField label="Year" inputMode="numeric" {...getInputProps('year')} />
       <TextField
         label="Retail price per ml"
-        {...bindText('priceText')}
-        inputMode="decimal"
         hint="In US dollars. For a candle, per gram."
-        errorMessage={errors.retailPricePerMl}
+        inputMode="decimal"
+        {...getInputProps('retailPricePerMl')}
       />
-      <TextField
-        label="Year"
-        {...bindText('yearText')}
-        inputMode="numeric"
-        errorMessage={errors.year}
-      />
-      <AccordsField
-        accords={values.accords}
-        onChange={accords => onChange({accords})}
-        errorMessage={errors.accords}
+      <MultipleChoiceField
+        label="Accords, strongest first"
+        hint={formatScentList(values.accords) || 'Tap them in order.'}
+        options={ACCORDS}
+        values={values.accords}
+        {...getChoiceProps('accords')}
       />
       <TextField
         label="Notes"
-        {...bindText('notesText')}
+        hint="Separate them with commas."
         multiline
         autoCapitalize="none"
-        hint="Separate them with commas."
-        errorMessage={errors.notes}
+        {...getInputProps('notes')}
       />
       <TextField
         label="Label keywords"
-        {...bindText('labelKeywordsText')}
         hint="Nicknames and other words on the bottle, for search and scans. Separate them with commas."
-        errorMessage={errors.labelKeywords}
+        autoCorrect={false}
+        {...getInputProps('labelKeywords')}
       />
-      <ChoiceField
+      <SingleChoiceField
         label="Popularity"
-        choices={POPULARITY_LEVELS}
-        {...bindChoice('popularity')}
-        hint="5 is a best-seller, and ranks higher in search."
+        hint="Better-known entries rank higher in search."
+        options={[...POPULARITY_LABELS]}
+        {...getChoiceProps('popularity')}
       />
       {isWearable && (
         <OriginalsField
           originals={values.originals}
-          onChange={originals => onChange({originals})}
+          onChange={originals => setValue('originals', originals)}
         />
       )}
     </>

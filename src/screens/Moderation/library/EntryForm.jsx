@@ -1,11 +1,10 @@
 import {useState} from 'react';
-import {shallowEqual} from 'react-redux';
 
 import Button from '../../../components/Button';
 import DiscardChangesGuard from '../../../components/DiscardChangesGuard';
-import Notice from '../../../components/Notice';
 import Screen from '../../../components/Screen';
-import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useForm} from '../../../hooks/useForm';
+import {useToast} from '../../../hooks/useToast';
 import EntryFields from './EntryFields';
 import {createFormValues, parseFormValues} from './entryFormValues';
 
@@ -22,48 +21,28 @@ export default function EntryForm({
   children,
   ...screenProps
 }) {
-  const [initialValues] = useState(() => createFormValues(source));
-  const [values, setValues] = useState(initialValues);
-  const [hasSubmitted, setHasSubmitted] = useState(false);
-  const [saveError, setSaveError] = useState(null);
+  const form = useForm(() => createFormValues(source), parseFormValues);
   const [isSaved, setIsSaved] = useState(false);
-  const {entry, errors} = parseFormValues(values);
-  const firstFieldError = Object.values(errors).find(Boolean);
-  // The field with the error may be off screen, so the footer repeats it.
-  const errorMessage = hasSubmitted && (firstFieldError ?? saveError?.message);
+  const showToast = useToast();
 
-  const [handleSave] = useAsyncAction(async () => {
-    setHasSubmitted(true);
-    setSaveError(null);
-    if (!firstFieldError) {
-      await onSave(entry);
+  async function handleSave() {
+    if (form.validateForm()) {
+      await onSave(form.fields);
       setIsSaved(true);
+    } else {
+      showToast(Object.values(form.errors).find(Boolean));
     }
-  }, setSaveError);
-
-  function handleChange(changes) {
-    setSaveError(null);
-    setValues(current => ({...current, ...changes}));
   }
 
   return (
     <Screen
       {...screenProps}
       isScrollable
-      footer={
-        <>
-          {errorMessage && <Notice isError message={errorMessage} />}
-          <Button label={saveLabel} onPress={handleSave} />
-        </>
-      }>
+      footer={<Button label={saveLabel} onPress={handleSave} />}>
       {children}
-      <EntryFields
-        values={values}
-        errors={hasSubmitted ? errors : {}}
-        onChange={handleChange}
-      />
+      <EntryFields form={form} />
       <DiscardChangesGuard
-        hasChanges={!shallowEqual(values, initialValues)}
+        hasChanges={form.hasChanges}
         isSaved={isSaved || isClosed}
       />
     </Screen>

@@ -1,20 +1,21 @@
 import {MAX_ORIGINALS} from '@spritzfolk/rules/libraryEntries';
 import {useState} from 'react';
 
-import Chip, {ChipGroup} from '../../../components/Chip';
+import Chip from '../../../components/Chip';
+import {ChipField} from '../../../components/ChoiceFields';
 import FragranceChip from '../../../components/fragrance/FragranceChip';
 import FragrancePicker from '../../../components/fragrance/FragrancePicker';
-import FieldGroup from './FieldGroup';
 
 export default function OriginalsField({originals, onChange}) {
   const [isPicking, setIsPicking] = useState(false);
   const listOthers = ({id}) => originals.filter(original => original.id !== id);
 
   return (
-    <FieldGroup
-      label="Known alternative to"
-      hint="The originals that collectors compare this one with, if any.">
-      <ChipGroup>
+    <>
+      <ChipField
+        role="group"
+        label="Known alternative to"
+        hint="The originals that collectors compare this one with, if any.">
         {originals.map(original => (
           <FragranceChip
             key={original.id}
@@ -30,13 +31,13 @@ export default function OriginalsField({originals, onChange}) {
             onPress={() => setIsPicking(true)}
           />
         )}
-      </ChipGroup>
+      </ChipField>
       {isPicking && (
         <FragrancePicker
           onPick={original => onChange([...listOthers(original), original])}
           onClose={() => setIsPicking(false)}
         />
       )}
-    </FieldGroup>
+    </>
   );
 }

@@ -15,34 +15,26 @@ export function createFormValues(source) {
     kind: source.kind ?? 'fragrance',
     concentration: source.concentration ?? null,
     tier: source.tier ?? null,
-    yearText: String(source.year ?? ''),
-    priceText: source.retailPricePerMl?.toFixed(2) ?? '',
+    year: String(source.year ?? ''),
+    retailPricePerMl: source.retailPricePerMl?.toFixed(2) ?? '',
     popularity: source.popularity ?? 1,
     accords: source.accords ?? [],
-    notesText: source.notes?.join(', ') ?? '',
-    labelKeywordsText: source.labelKeywords?.join(', ') ?? '',
+    notes: source.notes?.join(', ') ?? '',
+    labelKeywords: source.labelKeywords?.join(', ') ?? '',
     originals: source.originals ?? [],
   };
 }
 
-/** Returns the `entry` to send, and `errors` by the entry's field names. */
-export function parseFormValues({
-  yearText,
-  priceText,
-  notesText,
-  labelKeywordsText,
-  originals,
-  ...fields
-}) {
-  const {value: price} = parsePrice(priceText);
-  const entry = normalizeLibraryEntry({
-    ...fields,
-    year: yearText.trim() ? Number(yearText) : null,
+export function parseFormValues({originals, ...values}) {
+  const {value: price} = parsePrice(values.retailPricePerMl);
+  const fields = normalizeLibraryEntry({
+    ...values,
+    year: values.year.trim() ? Number(values.year) : null,
     retailPricePerMl:
       price?.currency === LIBRARY_CURRENCY ? price.amount : null,
-    notes: notesText.split(TERM_SEPARATOR),
-    labelKeywords: labelKeywordsText.split(TERM_SEPARATOR),
+    notes: values.notes.split(TERM_SEPARATOR),
+    labelKeywords: values.labelKeywords.split(TERM_SEPARATOR),
     alternativeTo: originals.map(original => original.id),
   });
-  return {entry, errors: findLibraryEntryErrors(entry)};
+  return {fields, errors: findLibraryEntryErrors(fields)};
 }

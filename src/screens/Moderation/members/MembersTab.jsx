@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {SingleChoiceField} from '../../../components/ChoiceFields';
 import EmptyState from '../../../components/EmptyState';
 import PagedList from '../../../components/PagedList';
 import RowSkeleton from '../../../components/skeleton/RowSkeleton';
@@ -12,12 +13,11 @@ import {
   useSearchModeratedMembersQuery,
 } from '../../../queries/moderation';
 import {spacing} from '../../../theme';
-import ChoiceChips from '../ChoiceChips';
 import ModeratedMemberRow from './ModeratedMemberRow';
 
 const GROUP_OPTIONS = [
-  {value: 'staff', label: 'Official and staff'},
-  {value: 'suspended', label: 'Suspended'},
+  ['staff', 'Official and staff'],
+  ['suspended', 'Suspended'],
 ];
 
 function ModeratedMemberList({query, emptyTitle}) {
@@ -70,8 +70,9 @@ export default function MembersTab() {
           enterKeyHint="search"
         />
         {!searchText && (
-          <ChoiceChips
+          <SingleChoiceField
             label="Show"
+            isLabelHidden
             options={GROUP_OPTIONS}
             value={group}
             onChange={setGroup}

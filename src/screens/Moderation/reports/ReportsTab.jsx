@@ -1,27 +1,29 @@
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
+import {SingleChoiceField} from '../../../components/ChoiceFields';
 import {spacing} from '../../../theme';
-import ChoiceChips from '../ChoiceChips';
 import HiddenPosts from './HiddenPosts';
 import ReportQueue from './ReportQueue';
 
 const LIST_OPTIONS = [
-  {value: 'open', label: 'Open reports'},
-  {value: 'hidden', label: 'Hidden posts'},
+  ['open', 'Open reports'],
+  ['hidden', 'Hidden posts'],
 ];
 
 export default function ReportsTab() {
   const [listName, setListName] = useState('open');
   return (
     <>
-      <ChoiceChips
-        label="Show"
-        options={LIST_OPTIONS}
-        value={listName}
-        onChange={setListName}
-        style={styles.filters}
-      />
+      <View style={styles.filters}>
+        <SingleChoiceField
+          label="Show"
+          isLabelHidden
+          options={LIST_OPTIONS}
+          value={listName}
+          onChange={setListName}
+        />
+      </View>
       {listName === 'open' ? <ReportQueue /> : <HiddenPosts />}
     </>
   );

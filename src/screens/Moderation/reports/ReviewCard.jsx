@@ -10,10 +10,16 @@ import Text from '../../../components/Text';
 import {colors, radii, spacing} from '../../../theme';
 
 function PostContent({post: {text, media, fragrances, quoteOf}}) {
+  const altTexts = media.map(item => item.altText).filter(Boolean);
   return (
     <>
       {text !== '' && <Text>{text}</Text>}
       {media.length > 0 && <MediaGrid media={media} />}
+      {altTexts.length > 0 && (
+        <Text variant="detail" color="textSecondary">
+          Described as: {altTexts.join(' · ')}
+        </Text>
+      )}
       {fragrances.length > 0 && (
         <Text variant="detail" color="textSecondary">
           Tagged: {fragrances.map(formatFragranceName).join(', ')}
