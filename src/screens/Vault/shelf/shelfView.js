@@ -57,6 +57,7 @@ export const SORTS = {
     getKey: bottle => bottle.createdAt,
     isDescending: true,
   },
+  oldest: {label: 'First added', getKey: bottle => bottle.createdAt},
   name: {label: 'Name', getKey: bottle => getNameKey(bottle.fragrance)},
   house: {label: 'House', getKey: bottle => getHouseKey(bottle.fragrance)},
   leastRecent: {label: 'Least recently worn', getKey: getLastWearDate},
