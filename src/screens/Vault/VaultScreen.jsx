@@ -1,4 +1,4 @@
-import {useCallback, useDeferredValue, useState} from 'react';
+import {useCallback, useDeferredValue, useMemo, useState} from 'react';
 
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
@@ -16,8 +16,13 @@ export default function VaultScreen() {
   const [isSearching, setIsSearching] = useState(false);
   const [isExporting, setIsExporting] = useState(false);
   const [view, setView] = useState(DEFAULT_VIEW);
-  // Typing stays responsive while a large shelf is filtered.
-  const deferredView = useDeferredValue(view);
+  const [searchText, setSearchText] = useState('');
+  // Typing stays responsive while a large shelf is searched.
+  const deferredSearchText = useDeferredValue(searchText);
+  const searchedView = useMemo(
+    () => ({...view, searchText: deferredSearchText}),
+    [view, deferredSearchText],
+  );
   const changeView = useCallback(
     changes => setView(previousView => ({...previousView, ...changes})),
     [],
@@ -25,14 +30,14 @@ export default function VaultScreen() {
 
   function closeSearch() {
     setIsSearching(false);
-    changeView({searchText: ''});
+    setSearchText('');
   }
 
   const searchHeader = (
     <SearchHeader
       placeholder="Search your Vault"
-      text={view.searchText}
-      onChangeText={searchText => changeView({searchText})}
+      text={searchText}
+      onChangeText={setSearchText}
       onBack={closeSearch}
     />
   );
@@ -56,7 +61,7 @@ export default function VaultScreen() {
       }>
       <VaultBoundary>
         <Shelf
-          view={deferredView}
+          view={searchedView}
           hasOverview={!isSearching}
           onChangeView={changeView}
         />
