@@ -34,7 +34,7 @@ export default function CameraScanScreen() {
       {!isOnline && !attempt?.error && (
         <Notice
           icon="cloud-off-outline"
-          message="Scanning needs a connection. Photograph the label now and choose it here when you’re back online."
+          message="Scanning needs a connection. You can scan a saved photo once you’re back online."
         />
       )}
       {attempt ? (

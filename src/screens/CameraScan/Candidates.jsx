@@ -8,7 +8,7 @@ function describeScan({candidates, isNameRead}) {
   if (!isNameRead) {
     return {
       title: `Looks like ${candidates[0].house}`,
-      message: 'We couldn’t make out the name. Tap yours if it’s here.',
+      message: 'We couldn’t match the name. Tap yours if it’s here.',
     };
   }
   return {

@@ -75,6 +75,12 @@ test('the concentration on the label comes first among namesakes', () => {
   ]);
 });
 
+test('a flanker follows its pillar, because labels omit "Pour Homme"', () => {
+  const names = matchText('SCANDAL').candidates.map(({name}) => name);
+  assert.equal(names[0], 'Scandal');
+  assert.ok(names.includes('Scandal Pour Homme'));
+});
+
 test('a candle is told from the fragrance of the same name', () => {
   const text = 'JO MALONE / Pomegranate Noir';
   assert.equal(matchText(text).candidates[0].kind, 'fragrance');
@@ -126,6 +132,7 @@ const SIZE_CASES = [
   ['1,7 FL.0Z.', 50],
   ['3.4 FL.OZ. 100 ml', 100],
   ['Baccarat Rouge 540', null],
+  ['1.7 FL.OZ. 2 ml', null],
   ['1 Million', null],
 ];
 

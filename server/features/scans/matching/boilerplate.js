@@ -29,6 +29,9 @@ export const BOILERPLATE_PHRASES = [
   'Milano',
 ];
 
+export const FUNCTION_WORDS =
+  'a al and at by d de des di du for in l la le les of on pour the'.split(' ');
+
 export const KIND_WORDS = {
   candle: ['candle', 'bougie'],
   home: ['diffuser', 'room'],

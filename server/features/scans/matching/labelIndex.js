@@ -1,9 +1,14 @@
 import {tokenizeName} from '@spritzfolk/rules/nameTokens';
 
 import {buildStates} from './alignment.js';
-import {BOILERPLATE_PHRASES, isStreetAddress} from './boilerplate.js';
+import {
+  BOILERPLATE_PHRASES,
+  FUNCTION_WORDS,
+  isStreetAddress,
+} from './boilerplate.js';
 
 const BOILERPLATE_WEIGHT = 0.04;
+const FUNCTION_WORD_WEIGHT = 0.25;
 // Keeps common words, such as "intense", heavy enough to mark a flanker.
 const WEIGHT_SMOOTHING = 4;
 const MAX_TERM_WORDS = 4;
@@ -18,12 +23,17 @@ const PRINTED_FORMS = new Map([
   ['no', ['no', 'n']],
 ]);
 
+function listPrintedForms(word) {
+  const isDigit = /^\d$/.test(word);
+  return PRINTED_FORMS.get(word) ?? (isDigit ? [word, `0${word}`] : [word]);
+}
+
 function listSpellings(words) {
   return words
     .reduce(
       (prefixes, word) =>
         prefixes.flatMap(prefix =>
-          (PRINTED_FORMS.get(word) ?? [word]).map(form => prefix + form),
+          listPrintedForms(word).map(form => prefix + form),
         ),
       [''],
     )
@@ -97,6 +107,9 @@ function computeWordWeights(terms, houseCount) {
       1 - Math.log(houses.size) / Math.log(houseCount * WEIGHT_SMOOTHING),
     );
   }
+  for (const word of FUNCTION_WORDS) {
+    weights.set(word, FUNCTION_WORD_WEIGHT);
+  }
   for (const word of BOILERPLATE_PHRASES.flatMap(tokenizeName)) {
     weights.set(word, BOILERPLATE_WEIGHT);
   }
@@ -112,7 +125,7 @@ function createEntry(fragrance) {
     nameWords: tokenizeName(fragrance.name),
     keywords: fragrance.labelKeywords.map(tokenizeName),
     houseNames,
-    houseWords: houseNames.flat(),
+    houseWords: tokenizeName(fragrance.house),
     isAddress: isStreetAddress(fragrance.name),
   };
 }

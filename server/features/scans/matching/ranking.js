@@ -3,13 +3,14 @@ const WEIGHTS = {
   house: 1.5,
   keyword: 0.5,
   scatteredName: 0.6,
+  longWordsAlone: 0.85,
   addressName: 0.03,
   kind: 0.1,
   concentration: 0.07,
   popularity: 0.015,
 };
 const MIN_HOUSE_SCORE = 0.4;
-const MIN_LONE_NAME_SCORE = 0.55;
+const MIN_LONE_NAME_SCORE = 0.65;
 const MIN_PARTIAL_SCORE = 0.12;
 
 /** The house's best-read name or alias, as `{words, score}` with a score up to 1. */
@@ -24,10 +25,15 @@ function measureHouse(label, houseNames) {
     .reduce((best, house) => (house.score > best.score ? house : best));
 }
 
-/** Unrelated letters can be pieced into about half of any short name. */
 function scoreScatteredName(label, {nameWords, houseWords}) {
   const ownWords = nameWords.filter(word => !houseWords.includes(word));
-  const coverage = label.measureScatteredName(ownWords.join(''));
+  // Short words are often set apart, in smaller type.
+  const longWords = ownWords.filter(word => word.length > 3);
+  const coverage = Math.max(
+    label.measureScatteredName(ownWords.join('')),
+    label.measureScatteredName(longWords.join('')) * WEIGHTS.longWordsAlone,
+  );
+  // Unrelated letters can be pieced into about half of any short name.
   return WEIGHTS.scatteredName * Math.max(2 * coverage - 1, 0) ** 2;
 }
 
@@ -44,9 +50,9 @@ function scoreName(label, entry, house) {
 
 function scoreKeywords(label, {keywords, nameWords, houseWords}) {
   const countedWords = [...nameWords, ...houseWords];
-  const scores = keywords.map(
-    words => label.measurePhrase(words, countedWords).score,
-  );
+  const scores = keywords
+    .map(words => label.measurePhrase(words, countedWords))
+    .map(({coverage, score}) => score * coverage ** 2);
   return Math.min(Math.max(0, ...scores), 1);
 }
 
@@ -78,13 +84,18 @@ function hasEnoughEvidence(label, {name, house}) {
   );
 }
 
-/** The fragrances that `label` may show, best first: `{fragrance, score, name, house}`. */
+/**
+ * The fragrances of each house that `label` points to, best first, as
+ * `{fragrance, score, name, house}`.
+ */
 export function rankFragrances(index, label) {
   return [...index.entriesByHouse.values()]
     .flatMap(([...entries]) => {
       const house = measureHouse(label, entries[0].houseNames);
-      return entries.map(entry => scoreEntry(label, entry, house));
+      const matches = entries.map(entry => scoreEntry(label, entry, house));
+      return matches.some(match => hasEnoughEvidence(label, match))
+        ? matches
+        : [];
     })
-    .filter(match => hasEnoughEvidence(label, match))
     .sort((a, b) => b.score - a.score);
 }

@@ -32,7 +32,14 @@ function alignTerms(line, terms) {
       const {cost, start, end} = alignStates(term.states);
       const maxEvidence = term.spelling.length * EVIDENCE_PER_LETTER;
       const evidence = maxEvidence - cost;
-      return {term, start, end, evidence, similarity: evidence / maxEvidence};
+      return {
+        term,
+        cost,
+        start,
+        end,
+        evidence,
+        similarity: evidence / maxEvidence,
+      };
     })
     .filter(
       match =>
@@ -66,6 +73,12 @@ function computeCertainty(match, matches, line) {
   );
 }
 
+/** In a misread term, the wrong letter may be the whole of a word such as "2". */
+function listReadWords({term, cost}) {
+  const isMisread = term.words.length > 1 && cost > EVIDENCE_PER_LETTER;
+  return isMisread ? term.words.filter(word => word.length > 2) : term.words;
+}
+
 /**
  * Finds the library's words in `line`, each as `{word, line, certainty, lineShare}`.
  * @param house If known, all of its terms are tried, however little they resemble `line.text`.
@@ -80,6 +93,11 @@ export function spotWords(index, line, house) {
   return matches.flatMap(match => {
     const certainty = computeCertainty(match, matches, line);
     const lineShare = Math.min(match.term.spelling.length / spelling.length, 1);
-    return match.term.words.map(word => ({word, line, certainty, lineShare}));
+    return listReadWords(match).map(word => ({
+      word,
+      line,
+      certainty,
+      lineShare,
+    }));
   });
 }
