@@ -14,13 +14,17 @@ const findLowestIndex = bitSet => (bitSet & -bitSet).toString(2).length - 1;
 
 /** The bits that are set in at least `minCount` of `bitSets`. */
 function intersectAtLeast(minCount, bitSets) {
-  const bitsByCount = [~0n, ...Array(minCount).fill(0n)];
+  // `seenMoreThan[count]` has the bits of more than `count` sets so far.
+  const seenMoreThan = Array(minCount).fill(0n);
   for (const bitSet of bitSets) {
-    for (let count = minCount; count > 0; count--) {
-      bitsByCount[count] |= bitsByCount[count - 1] & bitSet;
+    for (let count = minCount - 1; count > 0; count--) {
+      if (seenMoreThan[count - 1]) {
+        seenMoreThan[count] |= seenMoreThan[count - 1] & bitSet;
+      }
     }
+    seenMoreThan[0] |= bitSet;
   }
-  return bitsByCount[minCount];
+  return seenMoreThan[minCount - 1];
 }
 
 /** For each of `values`, the bit set of those that cover the dimension with it. */
@@ -60,16 +64,26 @@ function createPartnerFinder(fragrances, topDimensions) {
   const setsByDimension = topDimensions.map(dimension =>
     findCoveringPartners(fragrances.map(({dims}) => dims[dimension])),
   );
-  return (index, coveredCount) => {
-    const coveringSets = setsByDimension.map(partnerSets => partnerSets[index]);
+  const excludedSets = [];
+
+  function findExcludedPartners(index) {
     const accordSets = fragrances[index].accords.map(accord =>
       bitSetsByAccord.get(accord),
     );
-    const excluded =
-      createBit(index) |
-      intersectAtLeast(coveredCount + 1, coveringSets) |
-      intersectAtLeast(MAX_SHARED_ACCORDS + 1, accordSets);
-    return intersectAtLeast(coveredCount, coveringSets) & ~excluded;
+    return (
+      createBit(index) | intersectAtLeast(MAX_SHARED_ACCORDS + 1, accordSets)
+    );
+  }
+
+  return (index, coveredCount) => {
+    excludedSets[index] ??= findExcludedPartners(index);
+    const coveringSets = setsByDimension.map(
+      partnerSets => partnerSets[index] & ~excludedSets[index],
+    );
+    return (
+      intersectAtLeast(coveredCount, coveringSets) &
+      ~intersectAtLeast(coveredCount + 1, coveringSets)
+    );
   };
 }
 

@@ -8,7 +8,7 @@ const GROUPS = {
   unreadable: {
     tab: 'check',
     title: 'Check the details',
-    description: 'Matched, but a cell couldn’t be read. Tap a row to fix it.',
+    description: 'A cell couldn’t be read. Tap a row to fix it.',
   },
   private: {
     tab: 'check',

@@ -1,4 +1,4 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {addBottle, fillVault, pullVault} from '../../support/vault';
 import {
@@ -94,7 +94,7 @@ test('an assumed currency can be changed', async () => {
   await tapButton('Prices read as USD');
   await fillField('Currency', 'eur');
   await tapButton('Done');
-  expect(await screen.findByText('50 ml · €200.00')).toBeOnTheScreen();
+  expect(await screen.findByText('Creed · 50 ml · €200.00')).toBeOnTheScreen();
 });
 
 test('the free limit is explained before a sheet is chosen', async () => {
@@ -112,4 +112,19 @@ test('rows past the free limit are not added', async () => {
   expect(
     await screen.findByText(/1 won’t fit in a free Vault/),
   ).toBeOnTheScreen();
+});
+
+test('an export hands a CSV file to the share sheet', async () => {
+  await addBottle(member);
+  await renderApp(member);
+  fireEvent.press(await screen.findByText('Scan'));
+  await tapButton(/^Export/);
+  await tapButton(/^Export bottles/);
+  await waitFor(() =>
+    expect(device.files.shareTextFile).toHaveBeenCalledWith({
+      name: expect.stringMatching(/^spritzfolk-bottles-[\d-]+\.csv$/),
+      mimeType: 'text/csv',
+      text: expect.stringContaining('Creed,Aventus,EDP,Bottle,100'),
+    }),
+  );
 });

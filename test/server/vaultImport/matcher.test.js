@@ -158,7 +158,8 @@ const DOUBTFUL_ROWS = [
     'Eau Sauvage',
   ],
   ['a name that both genders use', 'D&G', 'The One', 'The One'],
-  ['a clone', 'Creed clone', 'Aventus', 'Aventus'],
+  ['a name marked as a clone', 'Creed', 'Aventus (clone)', 'Aventus'],
+  ['a house marked as a clone', 'Creed clone', 'Aventus', 'Aventus'],
   ['a note with no house', '', 'Grapefruit', 'Grapefruit'],
 ];
 

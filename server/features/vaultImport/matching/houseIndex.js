@@ -109,6 +109,7 @@ export function createHouseIndex(fragrances) {
   }
 
   return {
+    makesClones: fragrances.some(({tier}) => tier === 'clone'),
     phrases,
     products,
     productKeys: [...byName.keys(), ...byAlias.keys()],

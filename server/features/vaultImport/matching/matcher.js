@@ -6,8 +6,9 @@ import {selectVersions} from './versions.js';
 const MAX_CANDIDATES = 3;
 const MIN_FAMOUS_POPULARITY = 4;
 const MIN_DISTINCTIVE_TOKEN_COUNT = 3;
-const REMARK_PATTERN =
-  /\([^()]*\b(?:clone|dupe|inspired|gift|batch|bought|from)\b[^()]*\)/gi;
+const REMARK_PATTERN = /\([^()]*\b(?:gift|batch|bought)\b[^()]*\)/gi;
+// Only a remark beside a clone house's name. Creed's "Aventus (clone)" is not Aventus.
+const CLONE_REMARK_PATTERN = /\([^()]*\b(?:clone|dupe|inspired)\b[^()]*\)/gi;
 // "Lattafa / لطافة"
 const SECOND_SCRIPT_PATTERN = /\/[^\p{Script=Latin}\d]+/gu;
 
@@ -131,8 +132,27 @@ function matchWithoutHouse(library, readings, gender) {
   );
 }
 
-function removeRemarks(text) {
+function removeRemarks(name, house) {
+  const text = house?.makesClones
+    ? name.replace(CLONE_REMARK_PATTERN, ' ')
+    : name;
   return text.replace(REMARK_PATTERN, ' ').replace(SECOND_SCRIPT_PATTERN, ' ');
+}
+
+/** Returns `{house, prefixes}`: the cell's other words may start the name. */
+function resolveHouse(library, phrase) {
+  const house = library.findHouse(phrase);
+  if (!house) {
+    // "Tom Ford Private Blend", or "Creed clone".
+    const [split] = library.splitHouses(phrase);
+    return {house: split?.house, prefixes: [split?.rest]};
+  }
+  // "Blue" by "Polo Ralph Lauren" is Polo Blue.
+  const nameOffset = phrase.indexOf(house.phrases[0]);
+  return {
+    house,
+    prefixes: nameOffset > 0 ? [phrase.slice(0, nameOffset), ''] : [''],
+  };
 }
 
 /**
@@ -143,35 +163,20 @@ function removeRemarks(text) {
  * @returns `{fragrance, candidates, problem}`
  */
 export function matchFragrance(library, {house: houseText, name, gender}) {
-  const housePhrase = createPhrase(
-    houseText.replace(SECOND_SCRIPT_PATTERN, ' '),
-  );
+  const housePhrase = createPhrase(removeRemarks(houseText));
   if (!housePhrase) {
-    return matchWithoutHouse(library, listReadings(name), gender);
-  }
-  const listPrefixedReadings = prefix =>
-    listReadings(`${prefix} ${removeRemarks(name)}`);
-  const house = library.findHouse(housePhrase);
-  if (house) {
-    // "Blue" by "Polo Ralph Lauren" is Polo Blue.
-    const [lineName] = housePhrase.split(house.phrases[0]);
-    const prefixes =
-      lineName && lineName !== housePhrase ? [lineName, ''] : [''];
-    return matchInHouse(
+    return matchWithoutHouse(
       library,
-      house,
-      prefixes.flatMap(listPrefixedReadings),
+      listReadings(removeRemarks(name)),
       gender,
     );
   }
-  // The rest of "Tom Ford Private Blend" or "Creed clone" is part of the name.
-  const [split] = library.splitHouses(housePhrase);
-  return split
-    ? matchInHouse(
-        library,
-        split.house,
-        listPrefixedReadings(split.rest),
-        gender,
-      )
-    : createDoubtfulMatch([]);
+  const {house, prefixes} = resolveHouse(library, housePhrase);
+  if (!house) {
+    return createDoubtfulMatch([]);
+  }
+  const readings = prefixes.flatMap(prefix =>
+    listReadings(`${prefix} ${removeRemarks(name, house)}`),
+  );
+  return matchInHouse(library, house, readings, gender);
 }

@@ -38,7 +38,7 @@ export function readContents(table, library) {
   }
   const usedIndexes = Object.values(columns);
   return {
-    records: fillGroupedHouses(records),
+    records: 'house' in columns ? fillGroupedHouses(records) : records,
     units: detectUnits(headers, records),
     skippedRowNumbers,
     ignoredColumns: table.headers.filter(
