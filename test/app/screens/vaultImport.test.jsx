@@ -1,4 +1,4 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import {addBottle, fillVault, pullVault} from '../../support/vault';
 import {
@@ -116,8 +116,7 @@ test('rows past the free limit are not added', async () => {
 
 test('an export hands a CSV file to the share sheet', async () => {
   await addBottle(member);
-  await renderApp(member);
-  fireEvent.press(await screen.findByText('Scan'));
+  await renderApp(member, 'vault');
   await tapButton(/^Export/);
   await tapButton(/^Export bottles/);
   await waitFor(() =>
