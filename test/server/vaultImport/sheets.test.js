@@ -141,6 +141,11 @@ test('a row with a house but no name stays, with a problem', async () => {
   assert.equal(rows[1].problem, 'This row has no fragrance name.');
 });
 
+test('a sheet with only a house column is refused', () =>
+  assert.rejects(previewFile('House\nCreed\nDior'), {
+    message: /no fragrance names/,
+  }));
+
 test('an unclosed quotation mark is refused with its row number', () =>
   assert.rejects(previewFile('Brand,Name\nCreed,"Aventus\nDior,Dune'), {
     message: /^Row 2 .* quotation mark/,

@@ -94,7 +94,8 @@ export function detectColumns(table, library) {
     return (knownCount * cells.length) / (samples[index].length || 1);
   };
 
-  if (samples.length === 1) {
+  const isList = samples.length === 1 && table.headers.length === 0;
+  if (isList) {
     return {name: 0};
   }
   const {name: nameIndexes, ...otherMatches} = matchHeaders(table.headers);
