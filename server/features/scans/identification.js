@@ -11,10 +11,14 @@ import {
   listStrips,
 } from './ocr/views.js';
 
+// Multiples of the height of the house's name.
+const STRIP_HEIGHT_SCALES = [1.55, 2.3];
+
 const isNameUnclear = result => !result.isNameClear;
 
-/** After the whole photo, each runs only if the result so far calls for it. */
-const FURTHER_PASSES = [
+/** Each pass runs only if the result of those before it calls for it. */
+const PASSES = [
+  {frameView: framePhoto, isNeeded: () => true},
   // The word that marks a flanker is often too small for the first pass.
   {
     frameView: frameText,
@@ -28,21 +32,26 @@ const FURTHER_PASSES = [
   },
 ];
 
+/** @param index The result of `buildLabelIndex`. */
 export async function identifyLabel(photo, index) {
   const image = await decodePhoto(photo);
-  const lines = await readView(image, framePhoto(image));
-  let result = matchLabel(index, lines);
+  const lines = [];
+  const stripSeries = [];
+  let result = null;
 
-  for (const {frameView, isNeeded} of FURTHER_PASSES) {
+  for (const {frameView, isNeeded} of PASSES) {
     const view = isNeeded(result) && frameView(image, lines);
     if (view) {
-      lines.push(...(await readView(image, view)));
+      lines.push(...(await readView(image, view, lines)));
       result = matchLabel(index, lines);
     }
   }
-  if (isNameUnclear(result) && result.houseLine) {
-    const strips = await readBoxes(image, listStrips(result.houseLine.box));
-    result = matchLabel(index, lines, strips);
+  for (const heightScale of STRIP_HEIGHT_SCALES) {
+    if (isNameUnclear(result) && result.houseLine) {
+      const boxes = listStrips(image, result.houseLine.box, heightScale);
+      stripSeries.push(await readBoxes(image, boxes));
+      result = matchLabel(index, lines, stripSeries);
+    }
   }
 
   const {candidateIds, isNameRead} = result;

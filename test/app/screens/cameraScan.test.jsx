@@ -1,6 +1,6 @@
 import {FREE_BOTTLE_LIMIT} from '@spritzfolk/rules/bottles';
 import {FREE_SCAN_LIMIT} from '@spritzfolk/rules/scans';
-import {screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {createError} from '../../fakeApi/errors';
 import {fillVault} from '../../support/vault';
@@ -9,7 +9,6 @@ import {
   fakeApi,
   fillField,
   renderApp,
-  tap,
   tapButton,
 } from '../support/renderApp';
 
@@ -29,7 +28,7 @@ beforeEach(async () => {
 
 async function openScan() {
   await renderApp(member);
-  await tap('tab', 'Scan');
+  fireEvent.press(await screen.findByText('Scan'));
   await tapButton('Scan a label');
 }
 
@@ -106,6 +105,15 @@ test('the Paywall opens when another phone has used the last scan', async () => 
   fakeApi.state.users[0].scansUsed = FREE_SCAN_LIMIT;
   await tapButton(/Best match/);
   expect(await findHeading('Spritzfolk Pro')).toBeOnTheScreen();
+});
+
+test('offline, the screen says why it cannot scan', async () => {
+  await openScan();
+  await findHeading('Fill the frame with the label');
+  await fakeApi.close();
+  device.subscribeToNetwork.mock.lastCall[0](false);
+  await screen.findByText(/Scanning needs a connection/);
+  expect(screen.getByRole('button', {name: 'Take photo'})).toBeDisabled();
 });
 
 test('refusing the camera prompt leads to the system settings', async () => {

@@ -30,11 +30,9 @@ function createLine(text) {
 
 /** Slashes separate the lines of `text`. */
 function matchText(text, strips = []) {
-  const result = matchLabel(
-    index,
-    text.split(' / ').map(createLine),
+  const result = matchLabel(index, text.split(' / ').map(createLine), [
     strips.map(createLine),
-  );
+  ]);
   return {...result, candidates: result.candidateIds.map(catalog.getFragrance)};
 }
 

@@ -37,7 +37,8 @@ function keepBestOccurrences(occurrences) {
 }
 
 /** Sums up the results of `spotWords` for all the lines of a photo. */
-export function summarizeLabel(index, occurrences, strips) {
+export function summarizeLabel(index, occurrences, stripSeries) {
+  const scatteredNameMatchers = stripSeries.map(createScatteredNameMatcher);
   const bestByWord = keepBestOccurrences(occurrences);
   const clearWords = [...bestByWord.values()]
     .filter(({certainty}) => certainty >= MIN_CLEAR_CERTAINTY)
@@ -72,6 +73,7 @@ export function summarizeLabel(index, occurrences, strips) {
     kind: kind ?? 'fragrance',
     findLine: word => bestByWord.get(word)?.line,
     measurePhrase,
-    measureScatteredName: createScatteredNameMatcher(strips),
+    measureScatteredName: spelling =>
+      Math.max(0, ...scatteredNameMatchers.map(measure => measure(spelling))),
   };
 }

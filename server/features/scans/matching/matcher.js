@@ -49,17 +49,17 @@ function selectCandidates(matches, isNameRead) {
 
 /**
  * Matches the `lines` read from a photo to the library.
- * @param strips The lines read from `listStrips`, if any.
+ * @param stripSeries For each strip height tried, the lines read from `listStrips`.
  */
-export function matchLabel(index, lines, strips = []) {
-  function rankLines(house, houseStrips) {
+export function matchLabel(index, lines, stripSeries = []) {
+  function rankLines(house, houseStripSeries) {
     const occurrences = lines.flatMap(line => spotWords(index, line, house));
-    const label = summarizeLabel(index, occurrences, houseStrips);
+    const label = summarizeLabel(index, occurrences, houseStripSeries);
     return {label, matches: rankFragrances(index, label)};
   }
 
   const likeliestHouse = rankLines(undefined, []).matches[0]?.fragrance.house;
-  const {label, matches} = rankLines(likeliestHouse, strips);
+  const {label, matches} = rankLines(likeliestHouse, stripSeries);
   const [best] = matches;
   const isNameRead = best?.name.score >= MIN_READ_NAME_SCORE;
   const isNameClear = best?.name.score >= MIN_CLEAR_NAME_SCORE;

@@ -67,6 +67,15 @@ export function computeArea(box) {
   return box.width * box.height;
 }
 
+export function isNearlySameBox(a, b) {
+  const tolerance = a.height / 2;
+  return (
+    Math.hypot(a.centerX - b.centerX, a.centerY - b.centerY) < tolerance &&
+    Math.abs(a.width - b.width) < tolerance &&
+    Math.abs(a.angle - b.angle) < 10 * DEGREE
+  );
+}
+
 function findTightestBox(boxes, points) {
   return boxes
     .map(box => enclosePoints(box, points))

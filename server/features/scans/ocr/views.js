@@ -13,7 +13,8 @@ const CENTER_SHARE = 0.6;
 const MIN_LEGIBLE_CONFIDENCE = 0.6;
 const MIN_LEGIBLE_LENGTH = 3;
 const TEXT_PADDING_IN_LINES = 2.5;
-const STRIP_SCALE = 1.55;
+const STRIP_WIDTH_SCALE = 1.55;
+const MAX_STRIP_ASPECT_RATIO = 4;
 // In thirds of a strip's height. Nearer strips would hold the line itself.
 const STRIP_DISTANCES = [2, 3, 4, 5, 6, 7, 8, 9, 10, 11];
 
@@ -71,15 +72,18 @@ export function frameText(image, lines) {
  * Overlapping boxes above and below `box`, from the top down. They catch the
  * lettering that the detector misses: short, scattered or on a pattern.
  */
-export function listStrips(box) {
-  const width = box.width * STRIP_SCALE;
-  const height = box.height * STRIP_SCALE;
+export function listStrips(image, box, heightScale) {
+  const height = box.height * heightScale;
+  const width = Math.min(
+    box.width * STRIP_WIDTH_SCALE,
+    height * MAX_STRIP_ASPECT_RATIO,
+  );
   const offsets = [
     ...STRIP_DISTANCES.map(distance => -distance).reverse(),
     ...STRIP_DISTANCES,
   ];
-  return offsets.map(offset => {
-    const {x, y} = locatePoint(box, 0, (offset * height) / 3);
-    return {...box, centerX: x, centerY: y, width, height, sag: 0};
-  });
+  return offsets
+    .map(offset => locatePoint(box, 0, (offset * height) / 3))
+    .filter(({x, y}) => x > 0 && x < image.width && y > 0 && y < image.height)
+    .map(({x, y}) => ({...box, centerX: x, centerY: y, width, height, sag: 0}));
 }
