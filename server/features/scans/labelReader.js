@@ -59,13 +59,21 @@ export function createLabelReader() {
     }
   }
 
+  function runWorkerTask(photo, catalog) {
+    return pool
+      .exec('identifyLabel', [photo, serializeLibrary(catalog)])
+      .timeout(READ_TIMEOUT_MS);
+  }
+
   async function identifyLabel(photo, catalog) {
     assertQueueHasRoom();
     try {
-      return await pool
-        .exec('identifyLabel', [photo, serializeLibrary(catalog)])
-        .timeout(READ_TIMEOUT_MS);
+      return await runWorkerTask(photo, catalog);
     } catch (error) {
+      // The pool replaces a worker that died while idle only once a task fails.
+      if (error.message === 'Worker is terminated') {
+        return identifyLabel(photo, catalog);
+      }
       throw convertWorkerError(error);
     }
   }

@@ -1,9 +1,8 @@
 import assert from 'node:assert/strict';
 import {subscribe} from 'node:diagnostics_channel';
+import {once} from 'node:events';
 import {readdir} from 'node:fs/promises';
 import {after, test} from 'node:test';
-
-import sharp from 'sharp';
 
 import {
   createLabelReader,
@@ -87,7 +86,7 @@ for (const [description, contents] of Object.entries(UNREADABLE_FILES)) {
 }
 
 test('a small file that claims a giant picture gives 413', async () => {
-  const giant = await sharp(photo).jpeg().toBuffer();
+  const giant = Buffer.from(photo);
   const frameHeaderOffset = giant.indexOf(Buffer.from([0xff, 0xc0]));
   giant.writeUInt16BE(30_000, frameHeaderOffset + 5);
   giant.writeUInt16BE(30_000, frameHeaderOffset + 7);
@@ -100,6 +99,14 @@ test('a crash fails one scan, and the next one starts a new process', async () =
   latestChildProcess.kill('SIGKILL');
   await assert.rejects(interrupted, {statusCode: 503, code: 'scan_failed'});
   assert.equal((await queued).candidateIds[0], AVENTUS_ID);
+});
+
+test('a crash between scans fails none', async () => {
+  await labelReader.identifyLabel(photo, catalog);
+  latestChildProcess.kill('SIGKILL');
+  await once(latestChildProcess, 'exit');
+  const {candidateIds} = await labelReader.identifyLabel(photo, catalog);
+  assert.equal(candidateIds[0], AVENTUS_ID);
 });
 
 test('a full queue refuses the next photo', async () => {

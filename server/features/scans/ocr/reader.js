@@ -1,10 +1,12 @@
 import {computeArea, isNearlySameBox, locatePoint, turnBox} from './boxes.js';
 import {detectTextBoxes} from './detection.js';
 import {extractBox, stretchContrast} from './images.js';
-import {recognizeLine} from './recognition.js';
+import {computeAspectRatio, recognizeLine} from './recognition.js';
 
-// Bounds the time that a page of small print takes.
-const MAX_BOXES_PER_VIEW = 24;
+// A longer line is running text, such as a list of ingredients.
+const MAX_ASPECT_RATIO = 24;
+// Reading a box takes time in proportion to its aspect ratio.
+const ASPECT_RATIO_BUDGET = 120;
 const MIN_VERTICAL_ASPECT_RATIO = 1.5;
 const MIN_CONFIDENCE = 0.3;
 const CLEAR_CONFIDENCE = 0.92;
@@ -13,6 +15,17 @@ const CLEAR_CONFIDENCE = 0.92;
 function listReadingDirections(box) {
   const isVertical = box.height > box.width * MIN_VERTICAL_ASPECT_RATIO;
   return isVertical ? [box, turnBox(box, -1), turnBox(box, 1)] : [box];
+}
+
+function selectLargestBoxes(boxes) {
+  let remainingBudget = ASPECT_RATIO_BUDGET;
+  return boxes
+    .filter(box => computeAspectRatio(box) <= MAX_ASPECT_RATIO)
+    .sort((a, b) => computeArea(b) - computeArea(a))
+    .filter(box => {
+      remainingBudget -= computeAspectRatio(box);
+      return remainingBudget >= 0;
+    });
 }
 
 /** Converts `box` from the coordinates of `viewBox` to those of the photo. */
@@ -49,11 +62,12 @@ export async function readView(image, view, knownLines) {
   const viewImage = view.stretchesContrast
     ? await stretchContrast(extract)
     : extract;
-  const boxes = (await detectTextBoxes(viewImage, view.inputSide))
-    .filter(box => !isReadClearly(locateBox(box, view.box), knownLines))
-    .sort((a, b) => computeArea(b) - computeArea(a))
-    .slice(0, MAX_BOXES_PER_VIEW)
-    .flatMap(listReadingDirections);
+  const detectedBoxes = await detectTextBoxes(viewImage, view.inputSide);
+  const boxes = selectLargestBoxes(
+    detectedBoxes
+      .filter(box => !isReadClearly(locateBox(box, view.box), knownLines))
+      .flatMap(listReadingDirections),
+  );
   return (await readBoxes(viewImage, boxes))
     .filter(line => line.confidence >= MIN_CONFIDENCE)
     .map(line => {

@@ -3,7 +3,6 @@ import {extractBox, resizeImage} from './images.js';
 import {CHARACTERS, runRecognitionModel} from './models.js';
 
 const INPUT_HEIGHT = 48;
-const MAX_ASPECT_RATIO = 20;
 
 // The model also knows Chinese, which it sees in ornaments and logos.
 const LATIN_CLASSES = CHARACTERS.map((character, classIndex) => ({
@@ -14,16 +13,17 @@ const LATIN_CLASSES = CHARACTERS.map((character, classIndex) => ({
   /^[\p{Script=Latin}\d .,&'%°/-]?$/u.test(character),
 );
 
+/** The model's input is never narrower than it is high. */
+export function computeAspectRatio(box) {
+  return Math.max(box.width / box.height, 1);
+}
+
 /** Resolves to a line: `{text, confidence, steps, box}`. */
 export async function recognizeLine(image, box) {
-  const aspectRatio = Math.min(
-    Math.max(box.width / box.height, 1),
-    MAX_ASPECT_RATIO,
-  );
   const {data, dims} = await runRecognitionModel(
     await resizeImage(
       extractBox(image, box),
-      Math.round(aspectRatio * INPUT_HEIGHT),
+      Math.round(computeAspectRatio(box) * INPUT_HEIGHT),
       INPUT_HEIGHT,
     ),
   );
