@@ -15,6 +15,7 @@ import {acceptEmptyJsonBodies} from './core/jsonBodies.js';
 import {createLoggerOptions, logResponse} from './core/logging.js';
 import {createMailer} from './core/mailer.js';
 import {limitRequestRate} from './core/rateLimits.js';
+import {createViewerLoader} from './features/accounts/sessions.js';
 import {createCatalogCache} from './features/library/catalog.js';
 
 const FEATURES_DIRECTORY = path.join(import.meta.dirname, 'features');
@@ -75,6 +76,7 @@ export async function buildApp({settings, pushSender = null, plugins = []}) {
   app.decorate('db', db);
   app.decorate('mailer', createMailer(settings));
   app.decorate('pushSender', pushSender);
+  app.decorate('viewerLoader', createViewerLoader(db));
   app.decorate('catalogCache', createCatalogCache(db));
   app.decorate('jobs', createJobRegistry(settings.databaseUrl, app.log));
   app.decorateRequest('scope', null);

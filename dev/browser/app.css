@@ -47,3 +47,9 @@ textarea {
   text-align: left;
   overflow-wrap: anywhere;
 }
+
+/* A covered screen keeps its layout, as on a phone. A list that measures 0 mounts every row. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

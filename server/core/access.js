@@ -1,4 +1,3 @@
-import {findViewer} from '../features/accounts/sessions.js';
 import {ApiError} from './errors.js';
 
 export class ProRequiredError extends ApiError {
@@ -12,9 +11,9 @@ export class ProRequiredError extends ApiError {
  * `viewer` and `catalog` are null when the request has no valid session.
  */
 export async function createRequestScope(request) {
-  const {db, settings, catalogCache, pushSender} = request.server;
+  const {db, settings, pushSender, catalogCache, viewerLoader} = request.server;
   const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
-  const viewer = token ? await findViewer(db, token) : null;
+  const viewer = token ? await viewerLoader.load(token) : null;
   const catalog =
     viewer && (await catalogCache.getCatalog(viewer.libraryVersion));
   request.scope = {db, settings, pushSender, viewer, catalog};

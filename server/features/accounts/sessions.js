@@ -1,5 +1,7 @@
 import {hash, randomBytes} from 'node:crypto';
 
+import DataLoader from 'dataloader';
+
 import {sql} from '../../core/database.js';
 import {ApiError} from '../../core/errors.js';
 
@@ -26,12 +28,28 @@ function hashToken(token) {
   return hash('sha256', token, 'buffer');
 }
 
-export function findViewer(db, token) {
-  return db.queryRow(sql`
+async function findViewers(db, tokens) {
+  const tokenHashes = tokens.map(hashToken);
+  const viewers = await db.queryRows(sql`
     select ${VIEWER_COLUMNS}, s.token_hash as "tokenHash"
     from sessions s join users u on u.id = s.user_id
-    where s.token_hash = ${hashToken(token)} and u.status = 'active'
+    where s.token_hash = any(${tokenHashes}) and u.status = 'active'
   `);
+  return tokenHashes.map(
+    tokenHash =>
+      viewers.find(viewer => viewer.tokenHash.equals(tokenHash)) ?? null,
+  );
+}
+
+/**
+ * `load(token)` resolves to the viewer or null. Requests that arrive together
+ * share one query. Nothing is cached, so an ended session fails at once.
+ */
+export function createViewerLoader(db) {
+  return new DataLoader(tokens => findViewers(db, tokens), {
+    cache: false,
+    batchScheduleFn: setImmediate,
+  });
 }
 
 /** For jobs that read on a member's behalf. */

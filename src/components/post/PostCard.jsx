@@ -12,6 +12,7 @@ import {
 import {colors, spacing} from '../../theme';
 import {ChipGroup} from '../Chip';
 import FragranceChip from '../fragrance/FragranceChip';
+import {useOpenFragrance} from '../fragrance/useOpenFragrance';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
 import MemberIdentity from '../member/MemberIdentity';
@@ -44,6 +45,7 @@ function ContextLine({icon, text}) {
 }
 
 function PostContent({post}) {
+  const openFragrance = useOpenFragrance();
   const navigation = useNavigation();
   return (
     <>
@@ -56,9 +58,7 @@ function PostContent({post}) {
             <FragranceChip
               key={index}
               fragrance={fragrance}
-              onPress={({id}) =>
-                navigation.push('Fragrance', {fragranceId: id})
-              }
+              onPress={openFragrance}
             />
           ))}
         </ChipGroup>

@@ -4,6 +4,7 @@ import {useState} from 'react';
 
 import EmptyState from '../../components/EmptyState';
 import FragranceSearchResults from '../../components/fragrance/FragranceSearchResults';
+import {useOpenFragrance} from '../../components/fragrance/useOpenFragrance';
 import ListRow from '../../components/ListRow';
 import MemberList from '../../components/member/MemberList';
 import PagedList from '../../components/PagedList';
@@ -36,12 +37,9 @@ function PeopleResults({searchText}) {
 }
 
 function FragranceResults({searchText}) {
-  const navigation = useNavigation();
+  const openFragrance = useOpenFragrance();
   return (
-    <FragranceSearchResults
-      searchText={searchText}
-      onPress={({id}) => navigation.push('Fragrance', {fragranceId: id})}
-    />
+    <FragranceSearchResults searchText={searchText} onPress={openFragrance} />
   );
 }
 

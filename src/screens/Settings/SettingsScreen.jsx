@@ -1,3 +1,4 @@
+import {DOCUMENT_TITLES} from '@spritzfolk/rules/documents';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 
@@ -9,12 +10,13 @@ import ProSettings from './ProSettings';
 import SettingsGroup from './SettingsGroup';
 import SignOutRow from './SignOutRow';
 
-const DOCUMENT_LINKS = [
-  {slug: 'policy', label: 'Community policy', icon: 'account-group-outline'},
-  {slug: 'terms', label: 'Terms of use', icon: 'file-document-outline'},
-  {slug: 'privacy', label: 'Privacy notice', icon: 'lock-outline'},
-  {slug: 'contact', label: 'Contact', icon: 'email-outline'},
-];
+const DOCUMENT_ICONS = {
+  policy: 'account-group-outline',
+  terms: 'file-document-outline',
+  privacy: 'lock-outline',
+  contact: 'email-outline',
+  deletion: 'help-circle-outline',
+};
 
 export default function SettingsScreen({navigation}) {
   const {isModerator} = useSelector(selectAccount);
@@ -37,10 +39,10 @@ export default function SettingsScreen({navigation}) {
         )}
       </SettingsGroup>
       <SettingsGroup title="About">
-        {DOCUMENT_LINKS.map(({slug, label, icon}) => (
+        {Object.entries(DOCUMENT_ICONS).map(([slug, icon]) => (
           <ListRow
             key={slug}
-            label={label}
+            label={DOCUMENT_TITLES[slug]}
             icon={icon}
             onPress={() => navigation.navigate('Document', {slug})}
           />
