@@ -32,11 +32,24 @@ const PASSES = [
   },
 ];
 
+async function matchWithStrips(image, index, lines, houseLine) {
+  const stripSeries = [];
+  let result;
+  for (const heightScale of STRIP_HEIGHT_SCALES) {
+    const boxes = listStrips(image, houseLine.box, heightScale);
+    stripSeries.push(await readBoxes(image, boxes));
+    result = matchLabel(index, lines, stripSeries);
+    if (result.isNameRead) {
+      break;
+    }
+  }
+  return result;
+}
+
 /** @param index The result of `buildLabelIndex`. */
 export async function identifyLabel(photo, index) {
   const image = await decodePhoto(photo);
   const lines = [];
-  const stripSeries = [];
   let result = null;
 
   for (const {frameView, isNeeded} of PASSES) {
@@ -46,12 +59,8 @@ export async function identifyLabel(photo, index) {
       result = matchLabel(index, lines);
     }
   }
-  for (const heightScale of STRIP_HEIGHT_SCALES) {
-    if (isNameUnclear(result) && result.houseLine) {
-      const boxes = listStrips(image, result.houseLine.box, heightScale);
-      stripSeries.push(await readBoxes(image, boxes));
-      result = matchLabel(index, lines, stripSeries);
-    }
+  if (isNameUnclear(result) && result.houseLine) {
+    result = await matchWithStrips(image, index, lines, result.houseLine);
   }
 
   const {candidateIds, isNameRead} = result;

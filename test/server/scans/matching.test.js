@@ -46,6 +46,8 @@ const NAME_CASES = [
   ['accents and an elision', "TERRE D'HERMES", "Terre d'Hermès"],
   ['an ampersand', 'JO MALONE / Myrrh & Tonka', 'Myrrh & Tonka'],
   ['a number', 'N°19 / CHANEL / PARIS / EAU DE PARFUM', 'N°19'],
+  ['a leading zero', 'MOLECULE 02', 'Molecule 02'],
+  ['a flanker’s clipped word', 'LACK / OPIUM', 'Black Opium'],
   ['a house’s alias', 'YSL / Y', 'Y'],
   ['a label keyword', 'diptyque / FIG TREE', 'Figuier'],
   ['a name that is the house’s', 'Chloé / EAU DE PARFUM', 'Chloé'],
@@ -77,6 +79,13 @@ test('a flanker follows its pillar, because labels omit "Pour Homme"', () => {
   const names = matchText('SCANDAL').candidates.map(({name}) => name);
   assert.equal(names[0], 'Scandal');
   assert.ok(names.includes('Scandal Pour Homme'));
+});
+
+test('a keyword that respells the name does not outweigh the concentration', () => {
+  assert.equal(
+    matchText("J'adore / EAU DE TOILETTE").candidateIds[0],
+    'dior-jadore-edt',
+  );
 });
 
 test('a candle is told from the fragrance of the same name', () => {

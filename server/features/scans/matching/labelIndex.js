@@ -117,14 +117,15 @@ function computeWordWeights(terms, houseCount) {
 }
 
 function createEntry(fragrance) {
-  const houseNames = [fragrance.house, ...fragrance.houseAliases].map(
-    tokenizeName,
-  );
+  const nameWords = tokenizeName(fragrance.name);
+  const isNameRespelled = words => words.join('') === nameWords.join('');
   return {
     fragrance,
-    nameWords: tokenizeName(fragrance.name),
-    keywords: fragrance.labelKeywords.map(tokenizeName),
-    houseNames,
+    nameWords,
+    keywords: fragrance.labelKeywords
+      .map(tokenizeName)
+      .filter(words => !isNameRespelled(words)),
+    houseNames: [fragrance.house, ...fragrance.houseAliases].map(tokenizeName),
     houseWords: tokenizeName(fragrance.house),
     isAddress: isStreetAddress(fragrance.name),
   };

@@ -1,6 +1,6 @@
 import {MAX_SCAN_CANDIDATES} from '@spritzfolk/rules/scans';
 
-import {summarizeLabel} from './labelWords.js';
+import {summarizeLabel} from './labelSummary.js';
 import {rankFragrances} from './ranking.js';
 import {spotWords} from './spotting.js';
 

@@ -4,12 +4,12 @@ const WEIGHTS = {
   keyword: 0.5,
   scatteredName: 0.6,
   longWordsAlone: 0.85,
-  addressName: 0.03,
+  addressName: 0.015,
   kind: 0.1,
   concentration: 0.07,
   popularity: 0.015,
 };
-const MIN_HOUSE_SCORE = 0.4;
+const MIN_HOUSE_SCORE = 0.3;
 const MIN_LONE_NAME_SCORE = 0.65;
 const MIN_PARTIAL_SCORE = 0.12;
 

@@ -8,7 +8,7 @@ const MIN_SIMILARITY = 0.4;
 const MIN_WEAK_MATCH_SIMILARITY = 0.7;
 // Fewer than four clear letters can match by chance.
 const CONCLUSIVE_EVIDENCE = 4 * EVIDENCE_PER_LETTER;
-const WEAK_EVIDENCE = 1.5 * EVIDENCE_PER_LETTER;
+const CHANCE_EVIDENCE = 1.5 * EVIDENCE_PER_LETTER;
 const RIVAL_EVIDENCE_SCALE = 2 * EVIDENCE_PER_LETTER;
 
 function findSimilarTerms(index, spelling) {
@@ -23,6 +23,11 @@ function findSimilarTerms(index, spelling) {
       sharedCounts.get(term) / (term.spelling.length + 1) >=
       MIN_SHARED_BIGRAM_RATIO,
   );
+}
+
+function isSimilarEnough({evidence, similarity}) {
+  const isWeak = evidence <= CHANCE_EVIDENCE;
+  return similarity >= (isWeak ? MIN_WEAK_MATCH_SIMILARITY : MIN_SIMILARITY);
 }
 
 function alignTerms(line, terms) {
@@ -41,13 +46,7 @@ function alignTerms(line, terms) {
         similarity: evidence / maxEvidence,
       };
     })
-    .filter(
-      match =>
-        match.similarity >=
-        (match.evidence > WEAK_EVIDENCE
-          ? MIN_SIMILARITY
-          : MIN_WEAK_MATCH_SIMILARITY),
-    );
+    .filter(isSimilarEnough);
 }
 
 /** By how much a clearly read rival explains the same letters better. */
@@ -62,8 +61,12 @@ function computeRivalLead(match, matches) {
 
 /** From 0 to 1: lower for a term that is misread, short, or behind a rival. */
 function computeCertainty(match, matches, line) {
+  // Among hundreds of terms, a few nearly match any illegible line.
+  const illegibility = 1 - line.confidence ** 4;
+  const chanceEvidence = illegibility * Math.min(match.cost, CHANCE_EVIDENCE);
+  const evidence = Math.max(match.evidence - chanceEvidence, 0);
   const evidenceShare = Math.min(
-    (match.evidence * line.confidence) / CONCLUSIVE_EVIDENCE,
+    (evidence * line.confidence) / CONCLUSIVE_EVIDENCE,
     1,
   );
   return (

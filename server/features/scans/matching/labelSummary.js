@@ -50,7 +50,7 @@ export function summarizeLabel(index, occurrences, stripSeries) {
   /**
    * `coverage` is the share of `words` that was read. `score` grows with each
    * word read and shrinks with each word missing, so a flanker beats its pillar
-   * exactly when its extra words are on the label.
+   * when its extra words are on the label.
    * @param expectedWords Words that count for little, such as the house's name.
    */
   function measurePhrase(words, expectedWords = []) {
