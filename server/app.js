@@ -99,6 +99,7 @@ export async function buildApp({settings, pushSender = null, plugins = []}) {
   });
   app.addHook('onClose', async () => {
     await app.jobs.stop();
+    app.mailer.close();
     await db.close();
   });
 

@@ -10,6 +10,8 @@ export async function startMailbox() {
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    // Without it, closing waits 30 s for the server's pooled connections.
+    closeTimeout: 1,
     async onData(stream, session, acknowledge) {
       const {subject, text} = await simpleParser(stream);
       const to = session.envelope.rcptTo[0].address;

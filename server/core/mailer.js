@@ -8,6 +8,8 @@ const SMTP_TIMEOUT_MS = 6000;
 export function createMailer({smtpUrl, mailFrom}) {
   const transport = nodemailer.createTransport({
     url: smtpUrl,
+    pool: true,
+    maxRequeues: 1,
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
@@ -28,5 +30,5 @@ export function createMailer({smtpUrl, mailFrom}) {
     }
   }
 
-  return {sendMail};
+  return {sendMail, close: () => transport.close()};
 }

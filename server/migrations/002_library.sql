@@ -1,7 +1,8 @@
 create table houses (
   id text primary key,
   name text not null,
-  aliases text[] not null default '{}'
+  aliases text[] not null default '{}',
+  version integer not null
 );
 
 create table fragrances (
@@ -22,10 +23,12 @@ create table fragrances (
   is_retired boolean not null default false,
   merged_into_id text references fragrances,
   -- Set by every moderator write. The library loader skips these rows.
-  edited_at timestamptz
+  edited_at timestamptz,
+  version integer not null
 );
 
--- Each server process caches the library and reloads it when this changes.
+-- Each server process caches the library. Every write takes the next version
+-- and stamps its rows with it, so a process reloads only the rows that changed.
 create table library_version (version integer not null, files_hash text);
 insert into library_version (version) values (0);
 
@@ -35,8 +38,18 @@ begin
   return null;
 end $$;
 create trigger increment_library_version
-  before insert or update or delete on fragrances
+  before insert or update on fragrances
   execute function increment_library_version();
 create trigger increment_library_version
-  before insert or update or delete on houses
+  before insert or update on houses
   execute function increment_library_version();
+
+create function stamp_library_version() returns trigger language plpgsql as $$
+begin
+  new.version := (select version from library_version);
+  return new;
+end $$;
+create trigger stamp_library_version before insert or update on fragrances
+  for each row execute function stamp_library_version();
+create trigger stamp_library_version before insert or update on houses
+  for each row execute function stamp_library_version();

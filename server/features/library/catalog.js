@@ -39,19 +39,8 @@ export function createCatalog(storedRows) {
   };
 }
 
-/** Wraps `buildIndex(catalog)` so that it runs once per catalog snapshot. */
-export function memoizePerCatalog(buildIndex) {
-  const indexes = new WeakMap();
-  return catalog => {
-    if (!indexes.has(catalog)) {
-      indexes.set(catalog, buildIndex(catalog));
-    }
-    return indexes.get(catalog);
-  };
-}
-
-async function loadCatalog(db) {
-  const rows = await db.queryRows(sql`
+function queryChangedRows(db, sinceVersion) {
+  return db.queryRows(sql`
     select f.id, f.name, h.id as "houseId", h.name as house,
       h.aliases as "houseAliases", f.concentration, f.year, f.kind, f.tier,
       f.retail_price_per_ml as "retailPricePerMl", f.popularity, f.accords,
@@ -59,9 +48,9 @@ async function loadCatalog(db) {
       f.alternative_to as "alternativeTo", f.is_retired as "isRetired",
       f.merged_into_id as "mergedIntoId"
     from fragrances f join houses h on h.id = f.house_id
+    where greatest(f.version, h.version) > ${sinceVersion}
     order by f.id
   `);
-  return createCatalog(rows);
 }
 
 async function readLibraryVersion(db) {
@@ -70,18 +59,28 @@ async function readLibraryVersion(db) {
 }
 
 export function createCatalogCache(db) {
-  let cached = null;
+  let loaded = {version: -1, rowsById: new Map()};
+  let latestLoad = null;
+
+  async function loadCatalog(version) {
+    const rowsById = new Map(loaded.rowsById);
+    for (const row of await queryChangedRows(db, loaded.version)) {
+      rowsById.set(row.id, row);
+    }
+    loaded = {version, rowsById};
+    return createCatalog([...rowsById.values()]);
+  }
 
   /** @param knownVersion The current library version, if already read. */
   async function getCatalog(knownVersion) {
     const version = knownVersion ?? (await readLibraryVersion(db));
-    if (!cached || cached.version < version) {
-      cached = {version, promise: loadCatalog(db)};
+    if (!latestLoad || latestLoad.version < version) {
+      latestLoad = {version, promise: loadCatalog(version)};
     }
     try {
-      return await cached.promise;
+      return await latestLoad.promise;
     } catch (error) {
-      cached = null;
+      latestLoad = null;
       throw error;
     }
   }

@@ -1,6 +1,6 @@
 import {PAGE_SIZE} from '@spritzfolk/rules/posts';
 
-import {memoizePerCatalog} from './catalog.js';
+import {memoizeByIdentity} from '../../core/memoize.js';
 
 // In steps of popularity, for each entry of the same house that ranks higher.
 const REPEATED_HOUSE_PENALTY = 0.75;
@@ -18,7 +18,7 @@ function countPairs(fragrances) {
 }
 
 /** Best-known first: by popularity, then by how many recorded pairs name the entry. */
-export const rankFragrances = memoizePerCatalog(({fragrances}) => {
+export const rankFragrances = memoizeByIdentity(({fragrances}) => {
   const pairCounts = countPairs(fragrances);
   const getPairCount = ({id}) => pairCounts.get(id) ?? 0;
   return fragrances.toSorted(

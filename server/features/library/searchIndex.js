@@ -1,7 +1,7 @@
 import {joinAdjacentTokens, tokenizeName} from '@spritzfolk/rules/nameTokens';
 import SearchableMap from 'minisearch/SearchableMap';
 
-import {memoizePerCatalog} from './catalog.js';
+import {memoizeByIdentity} from '../../core/memoize.js';
 import {rankFragrances} from './popular.js';
 import {STOP_WORDS} from './searchVocabulary.js';
 
@@ -48,28 +48,33 @@ function listDetailTerms({labelKeywords, concentration, year, kind}) {
   ];
 }
 
+// Memoized, so that a library edit analyzes only the entries that it changed.
+const analyzeFragrance = memoizeByIdentity(fragrance => {
+  const house = analyzeHouse(fragrance);
+  const nameTokens = tokenizeName(fragrance.name);
+  const terms = [
+    ...house.terms,
+    ...listTerms(nameTokens),
+    ...listDetailTerms(fragrance),
+  ];
+  return {
+    terms: [...new Set(terms.filter(Boolean))],
+    houseTerms: house.distinctiveTerms,
+    nameSpellings: listNameSpellings(nameTokens, house.tokens),
+  };
+});
+
 /** An inverted index, from each term to the entries that have it. */
-export const getSearchIndex = memoizePerCatalog(catalog => {
-  const index = new SearchableMap();
-  const housesById = new Map();
+export const getSearchIndex = memoizeByIdentity(catalog => {
+  const entriesByTerm = new Map();
   for (const [rank, fragrance] of rankFragrances(catalog).entries()) {
-    const house = housesById.get(fragrance.houseId) ?? analyzeHouse(fragrance);
-    housesById.set(fragrance.houseId, house);
-    const nameTokens = tokenizeName(fragrance.name);
-    const entry = {
-      fragrance,
-      rank,
-      houseTerms: house.distinctiveTerms,
-      nameSpellings: listNameSpellings(nameTokens, house.tokens),
-    };
-    const terms = [
-      ...house.terms,
-      ...listTerms(nameTokens),
-      ...listDetailTerms(fragrance),
-    ];
-    for (const term of new Set(terms.filter(Boolean))) {
-      index.fetch(term, () => []).push(entry);
+    const {terms, houseTerms, nameSpellings} = analyzeFragrance(fragrance);
+    const entry = {fragrance, rank, houseTerms, nameSpellings};
+    for (const term of terms) {
+      const entries = entriesByTerm.get(term) ?? [];
+      entries.push(entry);
+      entriesByTerm.set(term, entries);
     }
   }
-  return index;
+  return SearchableMap.from(entriesByTerm);
 });

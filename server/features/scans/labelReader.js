@@ -3,7 +3,7 @@ import path from 'node:path';
 import workerpool from 'workerpool';
 
 import {ApiError} from '../../core/errors.js';
-import {memoizePerCatalog} from '../library/catalog.js';
+import {memoizeByIdentity} from '../../core/memoize.js';
 
 const WORKER_PATH = path.join(import.meta.dirname, 'worker.js');
 // The last photo in a full queue is still read within the app's 15 s timeout.
@@ -11,7 +11,7 @@ export const MAX_QUEUED_PHOTOS = 8;
 const READ_TIMEOUT_MS = 60_000;
 
 // One string crosses to the worker far faster than thousands of objects.
-const serializeLibrary = memoizePerCatalog(catalog =>
+const serializeLibrary = memoizeByIdentity(catalog =>
   JSON.stringify(catalog.fragrances, [
     'id',
     'name',

@@ -5,7 +5,7 @@ import {
   validateHouseName,
 } from '@spritzfolk/rules/privateFragrances';
 
-import {memoizePerCatalog} from '../library/catalog.js';
+import {memoizeByIdentity} from '../../core/memoize.js';
 import {identifyExportedRecord, readCreatedAt} from './exportedRecords.js';
 import {createLibraryIndex} from './matching/libraryIndex.js';
 import {readBottleFields} from './sheet/bottleFields.js';
@@ -16,7 +16,7 @@ import {identifyWrittenRecord} from './writtenRecords.js';
 // Other requests get a turn between batches.
 const ROWS_PER_BATCH = 25;
 
-const getLibraryIndex = memoizePerCatalog(({fragrances}) =>
+const getLibraryIndex = memoizeByIdentity(({fragrances}) =>
   createLibraryIndex(fragrances),
 );
 
