@@ -1,6 +1,6 @@
+import {fork} from 'node:child_process';
+import {once} from 'node:events';
 import path from 'node:path';
-
-import workerpool from 'workerpool';
 
 import {ApiError} from '../../core/errors.js';
 import {memoizeByIdentity} from '../../core/memoize.js';
@@ -24,33 +24,57 @@ const serializeLibrary = memoizeByIdentity(catalog =>
   ]),
 );
 
-/** An error arrives from the worker with its fields but without its class. */
-function convertWorkerError(error) {
-  if (error.statusCode) {
-    return new ApiError(error.statusCode, error.code, error.message);
+function startWorker() {
+  const child = fork(WORKER_PATH, {
+    serialization: 'advanced',
+    execArgv: [],
+    // The worker parses members' files, so it inherits none of the secrets.
+    env: {ORT_DISABLE_TELEMETRY: '1'},
+  });
+  const controller = new AbortController();
+  const {signal} = controller;
+
+  function stop(reason) {
+    controller.abort(reason);
+    child.kill('SIGKILL');
   }
-  return new ApiError(
-    503,
-    'scan_failed',
-    'We couldn’t finish reading that photo. Try again.',
-    {cause: error},
+  child.on('error', stop);
+  child.on('exit', (exitCode, signalName) =>
+    stop(new Error(`Label reader exited with ${signalName ?? exitCode}`)),
   );
+
+  async function sendRequest(request) {
+    const timeoutId = setTimeout(
+      () => stop(new Error('Label reader timed out')),
+      READ_TIMEOUT_MS,
+    );
+    try {
+      child.send(request);
+      const [response] = await once(child, 'message', {signal});
+      return response;
+    } catch (cause) {
+      throw new ApiError(
+        503,
+        'scan_failed',
+        'We couldn’t finish reading that photo. Try again.',
+        {cause},
+      );
+    } finally {
+      clearTimeout(timeoutId);
+    }
+  }
+
+  return {isRunning: () => !signal.aborted, sendRequest, stop};
 }
 
 /** Reads one photo at a time in a child process, which starts on demand. */
 export function createLabelReader() {
-  const pool = workerpool.pool(WORKER_PATH, {
-    workerType: 'process',
-    maxWorkers: 1,
-    forkOpts: {
-      serialization: 'advanced',
-      // The worker parses members' files, so it inherits none of the secrets.
-      env: {ORT_DISABLE_TELEMETRY: '1'},
-    },
-  });
+  let worker = null;
+  let queueEnd = Promise.resolve();
+  let queuedCount = 0;
 
   function assertQueueHasRoom() {
-    if (pool.stats().pendingTasks >= MAX_QUEUED_PHOTOS) {
+    if (queuedCount >= MAX_QUEUED_PHOTOS) {
       throw new ApiError(
         503,
         'scan_busy',
@@ -59,27 +83,31 @@ export function createLabelReader() {
     }
   }
 
-  function runWorkerTask(photo, catalog) {
-    return pool
-      .exec('identifyLabel', [photo, serializeLibrary(catalog)])
-      .timeout(READ_TIMEOUT_MS);
+  async function readPhoto(photo, catalog) {
+    if (!worker?.isRunning()) {
+      worker = startWorker();
+    }
+    const libraryJson = serializeLibrary(catalog);
+    const {result, error} = await worker.sendRequest({photo, libraryJson});
+    if (error) {
+      throw new ApiError(error.statusCode, error.code, error.message);
+    }
+    return result;
   }
 
   async function identifyLabel(photo, catalog) {
     assertQueueHasRoom();
-    try {
-      return await runWorkerTask(photo, catalog);
-    } catch (error) {
-      // The pool replaces a worker that died while idle only once a task fails.
-      if (error.message === 'Worker is terminated') {
-        return identifyLabel(photo, catalog);
-      }
-      throw convertWorkerError(error);
-    }
+    queuedCount++;
+    const task = queueEnd
+      .then(() => readPhoto(photo, catalog))
+      .finally(() => queuedCount--);
+    queueEnd = Promise.allSettled([task]);
+    return task;
   }
 
   async function close() {
-    await pool.terminate();
+    await queueEnd;
+    worker?.stop();
   }
 
   return {assertQueueHasRoom, identifyLabel, close};

@@ -1,8 +1,7 @@
 // The entry point of the label reader's process.
 import {getPriority, setPriority} from 'node:os';
 
-import workerpool from 'workerpool';
-
+import {ApiError} from '../../core/errors.js';
 import {buildLabelIndex} from './matching/labelIndex.js';
 
 // Yields to the API, yet is not starved while the API is busy.
@@ -22,7 +21,17 @@ function getLabelIndex(libraryJson) {
   return cachedLibrary.index;
 }
 
-workerpool.worker({
-  identifyLabel: (photo, libraryJson) =>
-    identifyLabel(photo, getLabelIndex(libraryJson)),
+process.on('message', async ({photo, libraryJson}) => {
+  try {
+    process.send({
+      result: await identifyLabel(photo, getLabelIndex(libraryJson)),
+    });
+  } catch (error) {
+    // Any other error ends the process, and the next scan starts a new one.
+    if (!(error instanceof ApiError)) {
+      throw error;
+    }
+    const {statusCode, code, message} = error;
+    process.send({error: {statusCode, code, message}});
+  }
 });

@@ -19,7 +19,7 @@ const index = buildLabelIndex(catalog.fragrances);
 /** A line as the model gives it when it is certain of every character. */
 function createLine(text) {
   const steps = [...text]
-    .flatMap(character => [character, '', ''])
+    .flatMap(character => ['', character, ''])
     .map(character =>
       createStep([
         {character, symbol: convertToSymbol(character), probability: 1},

@@ -3,6 +3,7 @@ import {subscribe} from 'node:diagnostics_channel';
 import {once} from 'node:events';
 import {readdir} from 'node:fs/promises';
 import {after, test} from 'node:test';
+import {setImmediate} from 'node:timers/promises';
 
 import {
   createLabelReader,
@@ -96,6 +97,7 @@ test('a small file that claims a giant picture gives 413', async () => {
 test('a crash fails one scan, and the next one starts a new process', async () => {
   const interrupted = labelReader.identifyLabel(photo, catalog);
   const queued = labelReader.identifyLabel(photo, catalog);
+  await setImmediate();
   latestChildProcess.kill('SIGKILL');
   await assert.rejects(interrupted, {statusCode: 503, code: 'scan_failed'});
   assert.equal((await queued).candidateIds[0], AVENTUS_ID);
@@ -111,7 +113,7 @@ test('a crash between scans fails none', async () => {
 
 test('a full queue refuses the next photo', async () => {
   const accepted = Promise.allSettled(
-    Array.from({length: 1 + MAX_QUEUED_PHOTOS}, () =>
+    Array.from({length: MAX_QUEUED_PHOTOS}, () =>
       labelReader.identifyLabel(Buffer.alloc(1), catalog),
     ),
   );
