@@ -11,13 +11,13 @@ export const CursorQuery = Type.Object({
   cursor: Type.Optional(Type.String({pattern: '^\\d{1,13}_\\d{1,18}$'})),
 });
 
-function encodeCursor({createdAt, id}) {
-  return `${createdAt.getTime()}_${id}`;
+function encodeCursor({timeMs, id}) {
+  return `${timeMs}_${id}`;
 }
 
 function decodeCursor(cursor) {
-  const [milliseconds, id] = cursor.split('_');
-  return {createdAt: new Date(Number(milliseconds)), id};
+  const [timeMs, id] = cursor.split('_');
+  return {timeMs: Number(timeMs), id};
 }
 
 /**
@@ -26,14 +26,15 @@ function decodeCursor(cursor) {
  */
 export function selectKeyRange(source, {afterKey, limit}, order = 'desc') {
   const isDescending = order === 'desc';
-  const {createdAt, id} = afterKey ?? {
-    createdAt: isDescending ? 'infinity' : '-infinity',
+  const {timeMs, id} = afterKey ?? {
+    timeMs: isDescending ? Infinity : -Infinity,
     id: 0,
   };
   return sql`
-    select source.*, created_at as "createdAt" from (${source}) source
+    select source.*, round(date_part('epoch', created_at) * 1000) as "timeMs"
+    from (${source}) source
     where (created_at, id) ${raw(isDescending ? '<' : '>')}
-      (${createdAt}::timestamptz, ${id}::bigint)
+      (to_timestamp(${timeMs / 1000}), ${id}::bigint)
     order by created_at ${raw(order)}, id ${raw(order)}
     limit ${inlineNumber(limit)}
   `;
@@ -41,7 +42,7 @@ export function selectKeyRange(source, {afterKey, limit}, order = 'desc') {
 
 /**
  * Builds one `{items, nextCursor}` page by keyset pagination.
- * @param findKeys `range => [{id, createdAt}]`, in list order.
+ * @param findKeys `range => [{id, timeMs}]`, in list order.
  * @param fetchItems `ids => items`, in order, without those the viewer may not see.
  */
 export async function loadPage({cursor, findKeys, fetchItems}) {

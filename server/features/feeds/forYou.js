@@ -19,10 +19,10 @@ function decodeCursor(cursor) {
   return cursor.split('.').slice(1);
 }
 
-export async function listForYouFeed(scope, ranker, cursor) {
+export async function listForYouFeed(scope, rankingLoader, cursor) {
   const remainingIds = cursor
     ? decodeCursor(cursor)
-    : await ranker.rankPostIds(scope);
+    : await rankingLoader.load(scope.viewer);
   const items = [];
   while (items.length < PAGE_SIZE && remainingIds.length > 0) {
     const batchIds = remainingIds.splice(0, PAGE_SIZE - items.length);

@@ -3,10 +3,10 @@ import {Page} from '../../core/schemas.js';
 import {Post} from '../posts/schemas.js';
 import {listFollowingFeed} from './following.js';
 import {listForYouFeed, RankedCursorQuery} from './forYou.js';
-import {createRanker} from './ranking.js';
+import {createRankingLoader} from './ranking.js';
 
 export default async function registerFeedRoutes(app) {
-  const ranker = createRanker();
+  const rankingLoader = createRankingLoader(app.db);
 
   app.get('/feeds/for-you', {
     schema: {
@@ -14,7 +14,8 @@ export default async function registerFeedRoutes(app) {
       querystring: RankedCursorQuery,
       response: {200: Page(Post)},
     },
-    handler: ({scope, query}) => listForYouFeed(scope, ranker, query.cursor),
+    handler: ({scope, query}) =>
+      listForYouFeed(scope, rankingLoader, query.cursor),
   });
 
   app.get('/feeds/following', {

@@ -2,7 +2,7 @@ import {formatEntryName} from '@spritzfolk/rules/libraryEntries';
 
 import {sql} from '../../core/database.js';
 import {assertValid} from '../../core/errors.js';
-import {recomputeTrends} from '../explore/trends.js';
+import {enqueueJob} from '../../core/jobs.js';
 import {recordAction} from '../moderation/log.js';
 import {moveBottles} from '../vault/bottles.js';
 import {readEntry, readUnmergedEntry} from './transactions.js';
@@ -50,7 +50,7 @@ export async function mergeEntries(scope, duplicateId, targetId) {
     toFragranceId: target.id,
   });
   if (await retagPosts(db, duplicate.id, target.id)) {
-    await recomputeTrends(db);
+    await enqueueJob(db, 'recompute_trends');
   }
   await recordAction(scope, 'merge_fragrances', {
     fragranceId: target.id,

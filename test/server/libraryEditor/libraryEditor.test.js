@@ -179,6 +179,7 @@ describe('merging', () => {
     await moderator.createPost('B', {fragranceIds: [duplicateId]});
     await recomputeTrends(server.db);
     await mergeEntry(duplicateId, targetId);
+    await server.waitForJobs();
 
     const {fragrances: trends} = await member.get('/trending');
     const scores = trends
