@@ -14,7 +14,7 @@ import {paperTheme} from './src/theme';
 
 const paperSettings = {icon: props => <Icon {...props} />};
 
-/** @param device The platform's pieces: see src/device/DeviceContext.js. */
+/** @param device The platform's adapters: see src/device/DeviceContext.js. */
 export default function App({device}) {
   const [{store, startSagas}] = useState(() => createStore(device));
   useEffect(startSagas, [startSagas]);

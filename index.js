@@ -2,12 +2,12 @@ import {AppRegistry} from 'react-native';
 
 import App from './App';
 import {name as appName} from './app.json';
-import {nativePieces} from './src/device/native';
+import {nativeAdapters} from './src/device/native';
 import {createReminderPush} from './src/device/native/reminderPush';
 
 /** @type {import('./src/device/DeviceContext').Device} */
 const device = {
-  ...nativePieces,
+  ...nativeAdapters,
   // babel.config.js validates and inlines it.
   serverUrl: process.env.SPRITZFOLK_SERVER_URL,
   billing: null,

@@ -3,7 +3,7 @@ import {AppRegistry} from 'react-native';
 
 import App from '../../App';
 import {name as appName} from '../../app.json';
-import {nativePieces} from '../../src/device/native';
+import {nativeAdapters} from '../../src/device/native';
 import {createNotificationPresenter} from '../../src/device/native/notifications';
 import {createLocalBilling} from '../device/localBilling';
 import {createLocalPush} from '../device/localPush';
@@ -13,7 +13,7 @@ const serverUrl = process.env.SPRITZFOLK_SERVER_URL ?? 'http://127.0.0.1:4000';
 
 /** @type {import('../../src/device/DeviceContext').Device} */
 const device = {
-  ...nativePieces,
+  ...nativeAdapters,
   serverUrl,
   billing: createLocalBilling({serverUrl}),
   push: createLocalPush({serverUrl, presenter: createNotificationPresenter()}),

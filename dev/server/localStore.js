@@ -6,7 +6,7 @@ import {createTransaction, PLANS, STORE_EVENTS} from './storeEvents.js';
 
 const PUBLIC_ACCESS = {config: {access: 'public'}};
 
-// The server's table doubles as the store's records, so they survive a restart.
+// The store reads the server's table, so its records persist across restarts.
 function listSubscriptions(db) {
   return db.queryRows(sql`
     select split_part(e.id, ':', 2) as id, u.handle, e.plan, e.is_trial as "isTrial",

@@ -2,8 +2,29 @@
 -- revisions commit in order and a phone can pull all that follow the last it saw.
 create table vaults (
   owner_id bigint primary key references users on delete cascade,
-  revision integer not null default 0
+  revision integer not null default 0,
+  commit_id uuid
 );
+
+-- Revision numbers repeat after a restore from backup, but these ids do not. A
+-- phone whose last commit is not listed holds changes that the server has lost.
+create table vault_commits (
+  owner_id bigint not null references users on delete cascade,
+  id uuid not null default gen_random_uuid(),
+  created_at timestamptz not null default now(),
+  primary key (owner_id, id)
+);
+
+create function record_vault_commit() returns trigger language plpgsql as $$
+begin
+  insert into vault_commits (owner_id) values (new.owner_id)
+  returning id into new.commit_id;
+  return new;
+end $$;
+
+create trigger record_vault_commit before update on vaults
+  for each row when (new.revision <> old.revision)
+  execute function record_vault_commit();
 
 -- Phones choose record ids, so each key includes the owner.
 -- field_timestamps holds, per field, the updatedAt of the write that set it.

@@ -1,5 +1,5 @@
-import {sendRequest} from './client';
 import {api} from './api';
+import {sendRequest, sendRequestWithToken} from './client';
 
 export function requestSignInCode(email) {
   return sendRequest({method: 'POST', url: '/auth/code', data: {email}});
@@ -13,8 +13,8 @@ export function createSession({email, code}) {
   });
 }
 
-export function deleteSession() {
-  return sendRequest({method: 'DELETE', url: '/auth/session'});
+export function deleteSession(token) {
+  return sendRequestWithToken({method: 'DELETE', url: '/auth/session'}, token);
 }
 
 export function fetchAccount() {

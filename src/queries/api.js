@@ -31,6 +31,17 @@ export const api = createApi({
   baseQuery: runQuery,
   // Cached data shows at once while it is fetched again.
   refetchOnMountOrArgChange: true,
+  tagTypes: [
+    'Blocks',
+    'Bookmarks',
+    'Follows',
+    'Moderation',
+    'Notifications',
+    'Posts',
+    'Reposts',
+    'Subscription',
+    'UnreadCount',
+  ],
   endpoints: () => ({}),
 });
 

@@ -6,8 +6,8 @@ const httpClient = axios.create({timeout: REQUEST_TIMEOUT_MS});
 const listeners = new Set();
 let sessionToken = null;
 
-/** `message` can be shown to a member. `status` is 0 when nothing answered. */
-export class RequestError extends Error {
+/** `message` can be shown to a member. `status` is 0 when the server is unreachable. */
+class RequestError extends Error {
   constructor({status, code, message}) {
     super(message);
     this.status = status;
@@ -28,31 +28,19 @@ export function setSessionToken(token) {
   sessionToken = token;
 }
 
-/** Calls `listener` with the status of each request, or 0 for no response. */
+/** Calls `listener({isReachable, isSessionRejected})` after each request. */
 export function subscribeToResponses(listener) {
   listeners.add(listener);
   return () => listeners.delete(listener);
 }
 
-function createRequestError(response) {
-  if (!response) {
-    return new RequestError({
-      status: 0,
-      code: 'offline',
-      message: 'Can’t reach Spritzfolk. Check your connection.',
-    });
-  }
-  // A proxy's error page has no `code` or `message`.
-  return new RequestError({
-    status: response.status,
-    code: response.data?.code,
-    message: response.data?.message ?? 'Something went wrong. Try again.',
-  });
+// The server's own errors have a `code`, which a proxy's error page lacks.
+function isGatewayError({status, data}) {
+  return status >= 502 && !data?.code;
 }
 
-/** Takes an axios config. Resolves to the body or rejects with a RequestError. */
-export async function sendRequest(config) {
-  const token = sessionToken;
+/** Resolves to null if the server is unreachable. */
+async function fetchResponse(config, token) {
   const headers = {
     ...config.headers,
     Authorization: token && `Bearer ${token}`,
@@ -60,8 +48,35 @@ export async function sendRequest(config) {
   const response = await httpClient
     .request({...config, headers})
     .catch(error => error.response);
+  const isReachable = Boolean(response) && !isGatewayError(response);
+  const isSessionRejected = response?.status === 401 && token === sessionToken;
+  listeners.forEach(listener => listener({isReachable, isSessionRejected}));
+  return isReachable ? response : null;
+}
 
-  // A late response must not reach, or end, the next member's session.
+function unwrapResponse(response) {
+  if (!response) {
+    throw new RequestError({
+      status: 0,
+      code: 'offline',
+      message: 'Can’t reach Spritzfolk. Check your connection.',
+    });
+  }
+  if (response.status >= 300) {
+    throw new RequestError({
+      status: response.status,
+      code: response.data?.code,
+      message: response.data?.message ?? 'Something went wrong. Try again.',
+    });
+  }
+  return response.data;
+}
+
+/** Takes an axios config. Resolves to the body or rejects with a RequestError. */
+export async function sendRequest(config) {
+  const token = sessionToken;
+  const response = await fetchResponse(config, token);
+  // A late response must not reach the next member's session.
   if (token !== sessionToken) {
     throw new RequestError({
       status: 401,
@@ -69,9 +84,10 @@ export async function sendRequest(config) {
       message: 'Sign in to continue.',
     });
   }
-  listeners.forEach(listener => listener(response?.status ?? 0));
-  if (!response || response.status >= 300) {
-    throw createRequestError(response);
-  }
-  return response.data;
+  return unwrapResponse(response);
+}
+
+/** As `sendRequest`, with the `token` of a session that has ended on this phone. */
+export async function sendRequestWithToken(config, token) {
+  return unwrapResponse(await fetchResponse(config, token));
 }

@@ -19,7 +19,7 @@ export const {
   useMatchSuggestionMutation,
   useMergeLibraryEntriesMutation,
   useSetEntryRetiredMutation,
-} = api.enhanceEndpoints({addTagTypes: ['Moderation']}).injectEndpoints({
+} = api.injectEndpoints({
   endpoints: build => ({
     getLibraryEntry: build.query({
       query: fragranceId => ({url: `/moderation/fragrances/${fragranceId}`}),

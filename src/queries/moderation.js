@@ -31,7 +31,7 @@ export const {
   useSearchModeratedMembersQuery,
   useSetOfficialFlagMutation,
   useSuspendMemberMutation,
-} = api.enhanceEndpoints({addTagTypes: ['Moderation']}).injectEndpoints({
+} = api.injectEndpoints({
   endpoints: build => ({
     listReportGroups: defineList(build, () => '/moderation/reports'),
     listHiddenPosts: defineList(build, () => '/moderation/hidden-posts'),

@@ -1,12 +1,19 @@
 import {api} from './api';
 import {sendRequest} from './client';
 
-export function sendVaultWrites(writes) {
-  return sendRequest({method: 'POST', url: '/vault/writes', data: {writes}});
+export function sendVaultWrites(writes, {commitId}) {
+  return sendRequest({
+    method: 'POST',
+    url: '/vault/writes',
+    data: {writes, commitId},
+  });
 }
 
-export function fetchVaultChanges(sinceRevision) {
-  return sendRequest({url: '/vault/changes', params: {sinceRevision}});
+export function fetchVaultChanges({revision, commitId}) {
+  return sendRequest({
+    url: '/vault/changes',
+    params: {sinceRevision: revision, commitId},
+  });
 }
 
 export function fetchVaultFragrances(cursor) {

@@ -28,7 +28,7 @@ const combinedReducer = combineReducers({
 // Nothing of one member's state may reach the next.
 function rootReducer(state, action) {
   return combinedReducer(
-    sessionEnded.match(action) ? undefined : state,
+    sessionEnded.match(action) ? {connection: state.connection} : state,
     action,
   );
 }
@@ -46,7 +46,7 @@ export function createStore(device) {
       }).concat(api.middleware, sagaMiddleware),
   });
 
-  /** Returns a function that stops them and the query cache's timers. */
+  /** Returns a function that stops the sagas and the query cache's timers. */
   function startSagas() {
     const task = sagaMiddleware.run(runRootSaga);
     return () => {

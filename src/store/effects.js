@@ -1,8 +1,10 @@
 import {buffers, eventChannel} from 'redux-saga';
-import {call, put, take, takeEvery} from 'redux-saga/effects';
+import {call, delay, put, take, takeEvery} from 'redux-saga/effects';
 
 import {writeJson} from './storage';
 import {toastShown} from './toast/slice';
+
+const RESTART_DELAY_MS = 1000;
 
 /** As `call`, but returns `{result}` or `{error}` instead of throwing. */
 export function* tryCall(callee, ...args) {
@@ -10,6 +12,18 @@ export function* tryCall(callee, ...args) {
     return {result: yield call(callee, ...args)};
   } catch (error) {
     return {error};
+  }
+}
+
+/** Restarts `saga` after an uncaught error, which would otherwise end every saga. */
+export function* superviseSaga(saga, ...args) {
+  while (true) {
+    const {error} = yield tryCall(saga, ...args);
+    if (!error) {
+      return;
+    }
+    console.error(`Restarting the saga ${saga.name}`, error);
+    yield delay(RESTART_DELAY_MS);
   }
 }
 

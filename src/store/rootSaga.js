@@ -6,6 +6,7 @@ import {watchFeedCache} from './feedCache/saga';
 import {watchPro} from './pro/saga';
 import {watchPush} from './push/saga';
 import {watchAccount} from './session/accountSaga';
+import {watchRevocations} from './session/revocationSaga';
 import {watchSession} from './session/saga';
 import {watchToggles} from './toggles/saga';
 import {watchVault} from './vault/saga';
@@ -22,5 +23,9 @@ const MEMBER_SAGAS = [
 ];
 
 export function* runRootSaga() {
-  yield all([call(watchConnection), call(watchSession, MEMBER_SAGAS)]);
+  yield all([
+    call(watchConnection),
+    call(watchRevocations),
+    call(watchSession, MEMBER_SAGAS),
+  ]);
 }

@@ -20,6 +20,7 @@ export async function listKeys(prefix) {
   return keys.filter(key => key.startsWith(prefix));
 }
 
-export async function clearMemberStorage(userId) {
-  await storage.removeMany(await listKeys(getMemberKey(userId, '')));
+/** Deletes the member's data under `name`, or without one all of it. */
+export async function clearMemberStorage(userId, name = '') {
+  await storage.removeMany(await listKeys(getMemberKey(userId, name)));
 }

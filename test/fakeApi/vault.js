@@ -1,3 +1,5 @@
+import {randomUUID} from 'node:crypto';
+
 import {listWrittenRecords, mergeWrites} from '@spritzfolk/rules/vaultMerge';
 import {COLLECTIONS} from '@spritzfolk/rules/vaultWrites';
 
@@ -6,6 +8,7 @@ import {createError} from './errors.js';
 export function createEmptyVault() {
   return {
     revision: 0,
+    commitIds: [],
     appliedWriteIds: new Set(),
     bottles: new Map(),
     wears: new Map(),
@@ -18,31 +21,34 @@ export function getVault(user) {
   return user.vault;
 }
 
-function buildResponse(listRecords, library) {
+function assertKnownCommit(vault, commitId) {
+  if (commitId && !vault.commitIds.includes(commitId)) {
+    throw createError(409, 'unknown_commit', 'Your Vault needs a full sync.');
+  }
+}
+
+function buildResponse(vault, listRecords, library) {
   const records = Object.fromEntries(
-    COLLECTIONS.map(collection => [
-      collection,
-      listRecords(collection).map(record => ({
-        ...record,
-        fieldTimestamps: undefined,
-      })),
-    ]),
+    COLLECTIONS.map(collection => [collection, listRecords(collection)]),
   );
   const fragrances = library.filter(({id}) =>
     records.bottles.some(bottle => bottle.fragranceId === id),
   );
-  return {...records, fragrances, serverTime: Date.now()};
+  const commitId = vault.commitIds.at(-1) ?? null;
+  return {...records, fragrances, commitId, serverTime: Date.now()};
 }
 
-export function applyWrites(vault, writes, {isPro, library}) {
+export function applyWrites(vault, writes, {isPro, library, commitId}) {
+  assertKnownCommit(vault, commitId);
   const rejections = mergeWrites(vault, writes, {
     isPro,
     serverTime: Date.now(),
     resolveLibraryId: id => library.find(entry => entry.id === id)?.id,
   });
+  vault.commitIds.push(randomUUID());
   const records = listWrittenRecords(vault, writes);
   return {
-    ...buildResponse(collection => records[collection], library),
+    ...buildResponse(vault, collection => records[collection], library),
     rejections,
   };
 }
@@ -50,15 +56,16 @@ export function applyWrites(vault, writes, {isPro, library}) {
 export function listChanges(
   vault,
   sinceRevision,
-  {library, libraryVersion = 1, pageSize = 500},
+  {library, libraryVersion = 1, pageSize = 500, commitId},
 ) {
+  assertKnownCommit(vault, commitId);
   const revision = Math.min(vault.revision, sinceRevision + pageSize);
   const listRecords = collection =>
     [...vault[collection].values()].filter(
       record => record.revision > sinceRevision && record.revision <= revision,
     );
   return {
-    ...buildResponse(listRecords, library),
+    ...buildResponse(vault, listRecords, library),
     revision,
     hasMore: revision < vault.revision,
     libraryVersion,
@@ -68,6 +75,7 @@ export function listChanges(
 export function registerVaultRoutes(app, state) {
   app.post('/vault/writes', ({viewer, body}) =>
     applyWrites(getVault(viewer), body.writes, {
+      commitId: body.commitId,
       isPro: viewer.pro.active,
       library: state.fragrances,
     }),
@@ -77,6 +85,7 @@ export function registerVaultRoutes(app, state) {
     listChanges(getVault(viewer), Number(query.sinceRevision ?? 0), {
       library: state.fragrances,
       libraryVersion: state.libraryVersion,
+      commitId: query.commitId,
     }),
   );
 

@@ -22,7 +22,7 @@ export function createAsset(kind, file) {
 }
 
 async function createUploadPart({uri, name, mimeType}) {
-  // An object URL ends with its page, so a reloaded draft has lost its files.
+  // An object URL is revoked on unload, so a reloaded draft has lost its files.
   const response = await fetch(uri).catch(() => {
     throw new Error(`${name} is no longer available. Add it again.`);
   });

@@ -1,6 +1,7 @@
 import {COLLECTIONS} from '@spritzfolk/rules/vaultWrites';
 
 import {inlineNumber, raw, sql} from '../../core/database.js';
+import {assertKnownCommit} from './commits.js';
 import {findRecords, listLibraryFragrances, SERVER_TIME} from './records.js';
 
 export const CHANGE_PAGE_SIZE = 500;
@@ -14,25 +15,29 @@ function findPageBounds({db, viewer}, sinceRevision) {
   )`;
   return db.queryRow(sql`
     select ${SERVER_TIME} as "serverTime", version as "libraryVersion",
-      coalesce((select revision from vaults where owner_id = ${viewer.id}), 0)
-        as "latestRevision",
+      coalesce(v.revision, 0) as "latestRevision", v.commit_id as "commitId",
       (
         ${selectRevisions('bottles')}
         union all ${selectRevisions('wears')}
         union all ${selectRevisions('private_fragrances')}
         order by revision offset ${inlineNumber(CHANGE_PAGE_SIZE - 1)} limit 1
       ) as "fullPageRevision"
-    from library_version
+    from library_version left join vaults v on v.owner_id = ${viewer.id}
   `);
 }
 
 /** A record that changes during these reads moves to a later page. */
-export async function listChanges(scope, sinceRevision, catalogCache) {
-  const {serverTime, libraryVersion, latestRevision, fullPageRevision} =
-    await findPageBounds(scope, sinceRevision);
-  // A phone is ahead only after a restore from backup, and then starts again.
-  const isAhead = sinceRevision > latestRevision;
-  const revision = isAhead ? 0 : (fullPageRevision ?? latestRevision);
+export async function listChanges(scope, checkpoint, catalogCache) {
+  const {sinceRevision} = checkpoint;
+  const {
+    serverTime,
+    libraryVersion,
+    commitId,
+    latestRevision,
+    fullPageRevision,
+  } = await findPageBounds(scope, sinceRevision);
+  await assertKnownCommit(scope, checkpoint.commitId, commitId);
+  const revision = fullPageRevision ?? latestRevision;
   const isInPage = sql`revision > ${sinceRevision} and revision <= ${revision}`;
 
   const records = {};
@@ -50,6 +55,7 @@ export async function listChanges(scope, sinceRevision, catalogCache) {
     revision,
     hasMore: revision < latestRevision,
     libraryVersion,
+    commitId,
     serverTime,
   };
 }

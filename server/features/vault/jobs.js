@@ -1,3 +1,4 @@
+import {deleteExpiredCommits} from './commits.js';
 import {deleteExpiredSnapshots, recordValueSnapshots} from './snapshots.js';
 import {deleteExpiredWriteIds} from './writes.js';
 
@@ -15,6 +16,7 @@ export default async function registerVaultJobs(app) {
     async handler() {
       await deleteExpiredSnapshots(app.db);
       await deleteExpiredWriteIds(app.db);
+      await deleteExpiredCommits(app.db);
     },
   });
 }

@@ -3,19 +3,19 @@ import {SERVER_TIME} from './records.js';
 
 /**
  * Serializes changes to the viewer's Vault until the transaction ends.
- * Resolves to `{revision, serverTime, libraryVersion}` as of holding the lock.
+ * Resolves to `{revision, commitId, serverTime, libraryVersion}` as of holding the lock.
  */
 export async function lockVault({db, viewer}) {
-  const {revision} = await db.queryRow(sql`
+  const {revision, commitId} = await db.queryRow(sql`
     insert into vaults (owner_id) values (${viewer.id})
     on conflict (owner_id) do update set revision = vaults.revision
-    returning revision
+    returning revision, commit_id as "commitId"
   `);
   const {serverTime, libraryVersion} = await db.queryRow(sql`
     select ${SERVER_TIME} as "serverTime", version as "libraryVersion"
     from library_version
   `);
-  return {revision, serverTime, libraryVersion};
+  return {revision, commitId, serverTime, libraryVersion};
 }
 
 /**

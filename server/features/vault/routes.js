@@ -1,7 +1,13 @@
 import {Page, Type} from '../../core/schemas.js';
 import {Fragrance, FragranceId} from '../library/schemas.js';
 import {listChanges, listVaultFragrances} from './changes.js';
-import {ChangePage, ValueSnapshot, WriteBatch, WriteResult} from './schemas.js';
+import {
+  ChangePage,
+  ChangeQuery,
+  ValueSnapshot,
+  WriteBatch,
+  WriteResult,
+} from './schemas.js';
 import {listValueSnapshots} from './snapshots.js';
 import {applyWrites} from './writes.js';
 
@@ -15,20 +21,21 @@ export default async function registerVaultRoutes(app) {
       body: WriteBatch,
       response: {200: WriteResult},
     },
-    handler: ({scope, body}) =>
-      applyWrites(scope, body.writes, app.catalogCache),
+    handler: ({scope, body}) => applyWrites(scope, body, app.catalogCache),
   });
 
   app.get('/vault/changes', {
     schema: {
       summary: 'Returns a page of the Vault records changed after a revision',
-      querystring: Type.Object({
-        sinceRevision: Type.Optional(Type.String({pattern: '^\\d{1,9}$'})),
-      }),
+      querystring: ChangeQuery,
       response: {200: ChangePage},
     },
-    handler: ({scope, query}) =>
-      listChanges(scope, Number(query.sinceRevision ?? 0), app.catalogCache),
+    handler: ({scope, query: {sinceRevision = 0, commitId}}) =>
+      listChanges(
+        scope,
+        {sinceRevision: Number(sinceRevision), commitId},
+        app.catalogCache,
+      ),
   });
 
   app.get('/vault/fragrances', {

@@ -8,6 +8,8 @@ import {Enum, Nullable, Timestamp, Type} from '../../core/schemas.js';
 import {Fragrance} from '../library/schemas.js';
 
 const RecordId = Type.String({pattern: RECORD_ID_PATTERN.source});
+const CommitId = RecordId;
+const FieldTimestamps = Type.Object({}, {additionalProperties: Type.Integer()});
 
 // `validateWrite` checks `fields`, so that a bad value fails only its own write.
 const Write = Type.Object({
@@ -20,6 +22,12 @@ const Write = Type.Object({
 
 export const WriteBatch = Type.Object({
   writes: Type.Array(Write, {maxItems: MAX_WRITES_PER_REQUEST}),
+  commitId: Type.Optional(Nullable(CommitId)),
+});
+
+export const ChangeQuery = Type.Object({
+  sinceRevision: Type.Optional(Type.String({pattern: '^\\d{1,9}$'})),
+  commitId: Type.Optional(CommitId),
 });
 
 const Bottle = Type.Object({
@@ -36,6 +44,7 @@ const Bottle = Type.Object({
   isDeleted: Type.Boolean(),
   createdAt: Timestamp,
   updatedAt: Timestamp,
+  fieldTimestamps: FieldTimestamps,
   revision: Type.Integer(),
 });
 
@@ -45,6 +54,7 @@ const Wear = Type.Object({
   date: Type.String(),
   note: Type.String(),
   isDeleted: Type.Boolean(),
+  fieldTimestamps: FieldTimestamps,
   revision: Type.Integer(),
 });
 
@@ -58,6 +68,7 @@ const PrivateFragrance = Type.Object({
   accords: Type.Array(Type.String()),
   isSuggested: Type.Boolean(),
   mergedIntoId: Nullable(Type.String()),
+  fieldTimestamps: FieldTimestamps,
   revision: Type.Integer(),
 });
 
@@ -66,6 +77,7 @@ const Records = Type.Object({
   wears: Type.Array(Wear),
   privateFragrances: Type.Array(PrivateFragrance),
   fragrances: Type.Array(Fragrance),
+  commitId: Nullable(CommitId),
   serverTime: Type.Integer(),
 });
 

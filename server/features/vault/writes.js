@@ -12,6 +12,7 @@ import {
 
 import {runScopedTransaction} from '../../core/access.js';
 import {sql} from '../../core/database.js';
+import {assertKnownCommit} from './commits.js';
 import {lockVault} from './locks.js';
 import {findRecords, listLibraryFragrances, upsertRecords} from './records.js';
 
@@ -72,6 +73,7 @@ async function loadVault(scope, allWrites, revision) {
   };
 }
 
+/** Resolves to `{commitId}`. */
 async function saveVault(scope, vault, previousRevision) {
   const {db, viewer} = scope;
   for (const collection of COLLECTIONS) {
@@ -85,42 +87,50 @@ async function saveVault(scope, vault, previousRevision) {
     select ${viewer.id}, unnest(${[...vault.appliedWriteIds]}::uuid[])
     on conflict do nothing
   `);
-  await db.execute(sql`
+  return db.queryRow(sql`
     update vaults set revision = ${vault.revision} where owner_id = ${viewer.id}
+    returning commit_id as "commitId"
   `);
 }
 
 /** Resolves to `{result}`, or to `{libraryVersion}` if that exceeds `catalogVersion`. */
-async function applyWritesUnlessStale(scope, writes, catalogVersion) {
+async function applyWritesUnlessStale(scope, batch, catalogVersion) {
   const {catalog, viewer} = scope;
-  const {revision, serverTime, libraryVersion} = await lockVault(scope);
+  const {writes} = batch;
+  const {
+    revision,
+    commitId: latestCommitId,
+    serverTime,
+    libraryVersion,
+  } = await lockVault(scope);
   if (libraryVersion > catalogVersion) {
     return {libraryVersion};
   }
+  await assertKnownCommit(scope, batch.commitId, latestCommitId);
   const vault = await loadVault(scope, writes, revision);
   const rejections = mergeWrites(vault, writes, {
     isPro: viewer.isPro,
     serverTime,
     resolveLibraryId: id => catalog.findFragrance(id)?.id,
   });
-  await saveVault(scope, vault, revision);
+  const {commitId} = await saveVault(scope, vault, revision);
 
   const records = listWrittenRecords(vault, writes);
   const fragrances = listLibraryFragrances(catalog, records.bottles);
-  return {result: {...records, fragrances, rejections, serverTime}};
+  return {result: {...records, fragrances, rejections, commitId, serverTime}};
 }
 
 /**
  * Merges a phone's writes in one transaction. If the library changed while it
  * waited for its locks, it starts again, so that no bottle misses a merge.
  */
-export async function applyWrites(scope, writes, catalogCache) {
+export async function applyWrites(scope, batch, catalogCache) {
   let attempt = {libraryVersion: scope.viewer.libraryVersion};
   while (!attempt.result) {
     const {libraryVersion} = attempt;
     const catalog = await catalogCache.getCatalog(libraryVersion);
     attempt = await runScopedTransaction({...scope, catalog}, transaction =>
-      applyWritesUnlessStale(transaction, writes, libraryVersion),
+      applyWritesUnlessStale(transaction, batch, libraryVersion),
     );
   }
   return attempt.result;

@@ -14,7 +14,7 @@ import {picker} from './picker';
 import {shareLink} from './share';
 
 /** A `Device` without `serverUrl`, `billing` and `push`, which each entry point adds. */
-export const nativePieces = {
+export const nativeAdapters = {
   Pager: PagerView,
   CachedImage: FastImage,
   RefreshControl,

@@ -27,7 +27,7 @@ function* setOnline(isOnline) {
   }
 }
 
-// Only a response proves that the server is reachable: a network may lead nowhere.
+// Only a response proves that the server is reachable: a network may have no route to it.
 function* handleNetworkChange(isConnected) {
   if (!isConnected) {
     yield setOnline(false);
@@ -59,8 +59,8 @@ function* handleAppStateChange(appState) {
 export function* watchConnection() {
   const {subscribeToNetwork} = yield getContext('device');
   yield takeLatest([connectionLost, appForegrounded], probeUntilOnline);
-  yield fork(forwardEvents, subscribeToResponses, status =>
-    setOnline(status !== 0),
+  yield fork(forwardEvents, subscribeToResponses, ({isReachable}) =>
+    setOnline(isReachable),
   );
   yield fork(forwardEvents, subscribeToNetwork, handleNetworkChange);
   yield fork(forwardEvents, subscribeToAppState, handleAppStateChange);

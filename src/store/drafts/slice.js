@@ -1,13 +1,17 @@
 import {createSlice} from '@reduxjs/toolkit';
 import {v4 as generateUuid} from 'uuid';
 
-/** An attachment is `{asset, altText}`. `mediaIdsByUri` lists finished uploads. */
-export const EMPTY_DRAFT = {
+/**
+ * An attachment is `{asset, altText}`. `mediaIdsByUri` lists finished uploads,
+ * and `sentBodies` the JSON of each request sent under the draft's `clientId`.
+ */
+const EMPTY_DRAFT = {
   text: '',
   isSotd: false,
   attachments: [],
   fragrances: [],
   mediaIdsByUri: {},
+  sentBodies: [],
 };
 
 /** There is one draft for a new post, and one per reply or quote. */

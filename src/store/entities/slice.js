@@ -15,7 +15,19 @@ function storeEntity(table, entity, syncedAt) {
   }
 }
 
+// Nor can it bring back a member blocked, or a post deleted, while it was in flight.
+function storeMember(state, member, syncedAt) {
+  if (syncedAt >= (state.blockTimes[member.id] ?? 0)) {
+    storeEntity(state.members, member, syncedAt);
+  }
+}
+
 function storePost(state, {author, repostOf, quoteOf, ...post}, syncedAt) {
+  const removedAt =
+    state.deletionTimes[post.id] ?? state.blockTimes[author.id] ?? 0;
+  if (syncedAt < removedAt) {
+    return;
+  }
   storeEntity(state.members, author, syncedAt);
   storeEntity(state.posts, post, syncedAt);
   if (repostOf) {
@@ -38,7 +50,7 @@ function removeUnavailablePost(state, postId) {
 function storeEntities(state, {payload}) {
   payload.posts?.forEach(post => storePost(state, post, payload.syncedAt));
   payload.members?.forEach(member =>
-    storeEntity(state.members, member, payload.syncedAt),
+    storeMember(state, member, payload.syncedAt),
   );
   payload.unavailablePostIds?.forEach(id => removeUnavailablePost(state, id));
 }
@@ -75,6 +87,7 @@ function storePublishedPost(state, {payload: {post, syncedAt}}) {
 function removeDeletedPost(state, {meta}) {
   const postId = meta.arg.originalArgs;
   adjustParentReplyCount(state, state.posts[postId], -1);
+  state.deletionTimes[postId] = meta.fulfilledTimeStamp;
   delete state.posts[postId];
 }
 
@@ -86,6 +99,7 @@ function removeMissingPost(state, {meta, payload: error}) {
 
 function removeBlockedMember(state, {meta}) {
   const userId = meta.arg.originalArgs;
+  state.blockTimes[userId] = meta.fulfilledTimeStamp;
   delete state.members[userId];
   for (const post of Object.values(state.posts)) {
     if (post.authorId === userId) {
@@ -94,10 +108,10 @@ function removeBlockedMember(state, {meta}) {
   }
 }
 
-/** Each post and member lives here once. Lists hold ids. */
+/** Each post and member is stored once. Lists hold ids. */
 const entitiesSlice = createSlice({
   name: 'entities',
-  initialState: {posts: {}, members: {}},
+  initialState: {posts: {}, members: {}, deletionTimes: {}, blockTimes: {}},
   reducers: {},
   extraReducers: builder =>
     builder

@@ -9,18 +9,17 @@ import {
   takeLeading,
 } from 'redux-saga/effects';
 
-import {fetchAccount} from '../../queries/account';
 import {api} from '../../queries/api';
 import {submitReceipt} from '../../queries/pro';
 import {appForegrounded, connectionRestored} from '../connection/slice';
 import {tryCall} from '../effects';
 import {pushReceived} from '../push/saga';
-import {accountRefreshRequested} from '../session/accountSaga';
+import {accountRefreshRequested, refreshAccount} from '../session/accountSaga';
 import {accountReceived, selectAccount, selectIsPro} from '../session/slice';
 
 const EXPIRY_CHECK_INTERVAL_MS = 60_000;
 
-/** Delivers a purchase or renewal that the server has not heard of. */
+/** Submits a purchase or renewal that the server has not recorded. */
 function* submitEntitlement() {
   const {billing} = yield getContext('device');
   const receipt = billing && (yield call(billing.getEntitlement));
@@ -36,14 +35,21 @@ function* submitEntitlementUnlessPro() {
   }
 }
 
+function selectHasProExpired(state) {
+  const {pro} = selectAccount(state);
+  return pro.active && Date.parse(pro.expiresAt) <= Date.now();
+}
+
 function* checkExpiry() {
-  const account = yield select(selectAccount);
-  const {pro} = account;
-  if (pro.active && Date.parse(pro.expiresAt) <= Date.now()) {
-    // Only the server knows of a renewal, so Pro lapses if it cannot answer.
-    const {result} = yield tryCall(fetchAccount);
-    const lapsedPro = {...pro, active: false, inTrial: false};
-    yield put(accountReceived(result ?? {...account, pro: lapsedPro}));
+  if (!(yield select(selectHasProExpired))) {
+    return;
+  }
+  // Only the server knows of a renewal, so Pro lapses if it is unreachable.
+  const wasRefreshed = yield call(refreshAccount);
+  if (!wasRefreshed && (yield select(selectHasProExpired))) {
+    const account = yield select(selectAccount);
+    const pro = {...account.pro, active: false, inTrial: false};
+    yield put(accountReceived({...account, pro}));
   }
 }
 

@@ -1,6 +1,5 @@
 import {isRetryable} from '../../queries/client';
 import {submitReceipt} from '../../queries/pro';
-import {accountRefreshRequested} from '../session/accountSaga';
 import {accountReceived} from '../session/slice';
 import {toastShown} from '../toast/slice';
 
@@ -14,8 +13,6 @@ async function redeemReceipt(dispatch, receipt) {
         )
       : error;
   }
-  // Closing the store's sheet starts a refresh, whose older answer must not win.
-  dispatch(accountRefreshRequested());
 }
 
 /** The thunk resolves to false when the member cancels. */

@@ -1,5 +1,5 @@
 import {createAction} from '@reduxjs/toolkit';
-import {put, takeLatest} from 'redux-saga/effects';
+import {call, put, race, take, takeLatest} from 'redux-saga/effects';
 
 import {fetchAccount} from '../../queries/account';
 import {appForegrounded, connectionRestored} from '../connection/slice';
@@ -10,12 +10,20 @@ export const accountRefreshRequested = createAction(
   'session/accountRefreshRequested',
 );
 
-function* refreshAccount() {
-  // On failure the stored account stays in use until the next trigger.
-  const {result: account} = yield tryCall(fetchAccount);
-  if (account) {
-    yield put(accountReceived(account));
+/** Returns false on failure, and the stored account then stays in use. */
+export function* refreshAccount() {
+  const {response} = yield race({
+    response: tryCall(fetchAccount),
+    update: take(accountReceived),
+  });
+  // The response in flight may predate that update, such as a purchase.
+  if (!response) {
+    return yield call(refreshAccount);
   }
+  if (response.result) {
+    yield put(accountReceived(response.result));
+  }
+  return !response.error;
 }
 
 export function* watchAccount() {

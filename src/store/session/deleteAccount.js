@@ -16,7 +16,7 @@ export function deleteAccount() {
       }
       throw error;
     }
-    dispatch(sessionEnded({keepsLocalData: false}));
+    dispatch(sessionEnded({reason: 'deletion'}));
     dispatch(toastShown({message: 'Your account has been deleted.'}));
   };
 }

@@ -11,8 +11,9 @@ import {
 import {api} from '../../queries/api';
 import {setSessionToken, subscribeToResponses} from '../../queries/client';
 import {deleteUnusedAssets} from '../drafts/cleanupSaga';
-import {forwardEvents, persistJson, tryCall} from '../effects';
+import {forwardEvents, persistJson, superviseSaga, tryCall} from '../effects';
 import {clearMemberStorage, readJson, storage} from '../storage';
+import {queueRevocation} from './revocationSaga';
 import {
   accountReceived,
   selectAccount,
@@ -29,13 +30,13 @@ function* saveSession(token) {
 function* restoreSession() {
   const {result: session} = yield tryCall(readJson, SESSION_KEY);
   yield put(
-    session ? sessionStarted(session) : sessionEnded({keepsLocalData: true}),
+    session ? sessionStarted(session) : sessionEnded({reason: 'unauthorized'}),
   );
 }
 
-function* endSessionIfUnauthorized(status) {
-  if (status === 401) {
-    yield put(sessionEnded({keepsLocalData: true}));
+function* endSessionIfUnauthorized({isSessionRejected}) {
+  if (isSessionRejected) {
+    yield put(sessionEnded({reason: 'unauthorized'}));
   }
 }
 
@@ -44,16 +45,23 @@ function* runSession({token, user}, memberSagas) {
   yield fork(saveSession, token);
   yield takeEvery(accountReceived, saveSession, token);
   for (const saga of memberSagas) {
-    yield fork(saga, user.id);
+    yield fork(superviseSaga, saga, user.id);
   }
 }
 
-function* deleteSessionData(userId, {keepsLocalData}) {
+function* cleanUpSession({token, user}, {reason, keepsVault}) {
   yield call([storage, storage.removeItem], SESSION_KEY);
-  if (!keepsLocalData) {
-    yield call(clearMemberStorage, userId);
-    yield call(deleteUnusedAssets);
+  if (reason === 'signOut') {
+    yield fork(queueRevocation, token);
+    yield call(clearMemberStorage, user.id, 'feeds');
+    if (!keepsVault) {
+      yield call(clearMemberStorage, user.id, 'vault');
+    }
   }
+  if (reason === 'deletion') {
+    yield call(clearMemberStorage, user.id);
+  }
+  yield call(deleteUnusedAssets);
 }
 
 export function* watchSession(memberSagas) {
@@ -68,6 +76,6 @@ export function* watchSession(memberSagas) {
     yield cancel(sessionTask);
     setSessionToken(null);
     yield put(api.util.resetApiState());
-    yield fork(tryCall, deleteSessionData, session.user.id, options);
+    yield fork(tryCall, cleanUpSession, session, options);
   }
 }

@@ -9,7 +9,10 @@ const sessionSlice = createSlice({
       isRestoring: false,
       account: payload.user,
     }),
-    /** Payload: `{keepsLocalData}`. Kept data loads at the member's next sign-in. */
+    /**
+     * Payload: `{reason, keepsVault?}`. `reason` is "unauthorized", "signOut" or
+     * "deletion", and decides which of the member's data stays on the phone.
+     */
     sessionEnded: () => ({isRestoring: false, account: null}),
     accountReceived(state, {payload: account}) {
       if (state.account?.id === account.id) {

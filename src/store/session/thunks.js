@@ -1,4 +1,4 @@
-import {deleteSession, updateAccount} from '../../queries/account';
+import {updateAccount} from '../../queries/account';
 import {entitiesReceived} from '../../queries/api';
 import {selectUnsyncedCount, selectVault} from '../vault/selectors';
 import {accountReceived, sessionEnded} from './slice';
@@ -11,14 +11,14 @@ export function saveAccountChanges(changes) {
   };
 }
 
-/** Unsynced Vault writes stay on the phone until the member signs in again. */
+/** Drafts and unsynced Vault writes stay on the phone for the next sign-in. */
 export function signOut() {
-  return async (dispatch, getState) => {
+  return (dispatch, getState) => {
     const mayHaveUnsyncedWrites =
       selectUnsyncedCount(getState()) > 0 ||
       selectVault(getState()).storageStatus !== 'restored';
-    // Signing out of this phone must also work when the server cannot be told.
-    await Promise.allSettled([deleteSession()]);
-    dispatch(sessionEnded({keepsLocalData: mayHaveUnsyncedWrites}));
+    dispatch(
+      sessionEnded({reason: 'signOut', keepsVault: mayHaveUnsyncedWrites}),
+    );
   };
 }

@@ -1,4 +1,4 @@
-/** For each toggle: its entity, the fields it changes and the cache tag it outdates. */
+/** For each toggle: its entity, the fields it changes and the cache tag it invalidates. */
 export const TOGGLES = {
   like: {entityType: 'posts', flagField: 'isLiked', countField: 'likeCount'},
   repost: {

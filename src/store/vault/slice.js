@@ -4,7 +4,7 @@ import {vaultApi} from '../../queries/vault';
 
 /**
  * The records are the server's. The member's unconfirmed changes are in `queue`
- * and the selectors lay them on top, so a pull can never overwrite one.
+ * and the selectors overlay them, so a pull can never overwrite one.
  */
 function createInitialState() {
   return {
@@ -17,6 +17,7 @@ function createInitialState() {
     queue: [],
     checkpoint: {
       revision: 0,
+      commitId: null,
       libraryVersion: null,
       serverTime: 0,
       hasPulledAll: false,
@@ -57,7 +58,26 @@ function storeRecords(state, {bottles, wears, privateFragrances, fragrances}) {
   }
 }
 
-// `original` spares Immer a proxy for each entry of a long queue.
+function storePage(state, page) {
+  storeRecords(state, page);
+  state.checkpoint.revision = page.revision;
+  state.checkpoint.commitId = page.commitId;
+  state.checkpoint.serverTime = page.serverTime;
+  state.checkpoint.libraryVersion ??= page.libraryVersion;
+  state.checkpoint.hasPulledAll ||= !page.hasMore;
+}
+
+function concatQueues(firstEntries, secondEntries) {
+  const entriesById = new Map(
+    [...firstEntries, ...secondEntries].map(entry => [entry.write.id, entry]),
+  );
+  return [...entriesById.values()].map((entry, index) => ({
+    ...entry,
+    sequence: index + 1,
+  }));
+}
+
+// `original` avoids an Immer proxy for each entry of a long queue.
 function updateQueue(state, updateEntry) {
   state.queue = original(state).queue.flatMap(updateEntry);
 }
@@ -79,8 +99,15 @@ const vaultSlice = createSlice({
       state.storageStatus = 'failed';
     },
     /** Payload: the result of the Vault storage's `load`. */
-    vaultRestored(_, {payload: {queue, metadata, ...records}}) {
-      const state = {...createInitialState(), ...metadata, queue};
+    vaultRestored(previousState, {payload: {queue, metadata, ...records}}) {
+      // A write may have been queued while the storage was being read.
+      const {queue: unsavedQueue, fragrances} = original(previousState);
+      const state = {
+        ...createInitialState(),
+        ...metadata,
+        fragrances: {...fragrances},
+        queue: concatQueues(queue, unsavedQueue),
+      };
       storeRecords(state, records);
       return {...state, storageStatus: 'restored'};
     },
@@ -116,6 +143,7 @@ const vaultSlice = createSlice({
         return rejection ? rejectEntry(entry, rejection, serverTime) : [];
       });
       storeRecords(state, payload);
+      state.checkpoint.commitId = payload.commitId;
       state.checkpoint.serverTime = serverTime;
     },
     writeRejected(state, {payload: {writeId, rejection}}) {
@@ -132,11 +160,18 @@ const vaultSlice = createSlice({
       );
     },
     changesPulled(state, {payload: page}) {
-      storeRecords(state, page);
-      state.checkpoint.revision = page.revision;
-      state.checkpoint.serverTime = page.serverTime;
-      state.checkpoint.libraryVersion ??= page.libraryVersion;
-      state.checkpoint.hasPulledAll ||= !page.hasMore;
+      storePage(state, page);
+    },
+    /** Replaces the records with those in `pages`, and queues `lostWrites` first. */
+    vaultRebased(state, {payload: {pages, lostWrites}}) {
+      state.queue = concatQueues(
+        lostWrites.map(write => ({write})),
+        original(state).queue,
+      );
+      state.bottles = {};
+      state.wearsByBottleId = {};
+      state.privateFragrances = {};
+      pages.forEach(page => storePage(state, page));
     },
     fragrancesPulled(state, {payload: {fragrances, libraryVersion}}) {
       storeFragrances(state, fragrances);
@@ -167,6 +202,7 @@ export const {
   restoreFailed,
   restoreRequested,
   syncFinished,
+  vaultRebased,
   vaultRestored,
   writeRejected,
   writesDiscarded,

@@ -18,13 +18,15 @@ import {
 import {appForegrounded, connectionRestored} from '../connection/slice';
 import {tryCall} from '../effects';
 import {syncRequested} from './actions';
-import {selectCheckpoint, selectPendingWrites} from './selectors';
+import {buildLostWrites} from './lostWrites';
+import {selectCheckpoint, selectPendingWrites, selectVault} from './selectors';
 import {
   changesPulled,
   fragrancesPulled,
   refreshRequested,
   rejectedWritesRetried,
   syncFinished,
+  vaultRebased,
   writeRejected,
   writesQueued,
   writesSettled,
@@ -56,7 +58,8 @@ function takeBatch(writes) {
 
 /** Bisects a refused batch, so that only the write at fault is rejected. */
 function* pushWrites(writes) {
-  const {result, error} = yield tryCall(sendVaultWrites, writes);
+  const checkpoint = yield select(selectCheckpoint);
+  const {result, error} = yield tryCall(sendVaultWrites, writes, checkpoint);
   if (!error) {
     yield put(writesSettled({...result, writes}));
   } else if (!INVALID_BODY_STATUSES.includes(error.status)) {
@@ -90,18 +93,38 @@ function* drainQueue() {
   }
 }
 
-function* syncVault() {
+function* exchangeChanges() {
   let page;
   do {
     yield call(drainQueue);
-    const {revision} = yield select(selectCheckpoint);
-    page = yield call(fetchVaultChanges, revision);
+    page = yield call(fetchVaultChanges, yield select(selectCheckpoint));
     yield put(changesPulled(page));
   } while (page.hasMore);
 
   const {libraryVersion} = yield select(selectCheckpoint);
   if (page.libraryVersion !== libraryVersion) {
     yield call(pullFragrances, page.libraryVersion);
+  }
+}
+
+/** Changes nothing until the last page, so an interrupted rebase starts again. */
+function* rebaseVault() {
+  const pages = [yield call(fetchVaultChanges, {revision: 0})];
+  while (pages.at(-1).hasMore) {
+    pages.push(yield call(fetchVaultChanges, pages.at(-1)));
+  }
+  const lostWrites = buildLostWrites(yield select(selectVault), pages);
+  yield put(vaultRebased({pages, lostWrites}));
+}
+
+function* syncVault() {
+  const {error} = yield tryCall(exchangeChanges);
+  // The server was restored from a backup older than this phone's last sync.
+  if (error?.code === 'unknown_commit') {
+    yield call(rebaseVault);
+    yield call(exchangeChanges);
+  } else if (error) {
+    throw error;
   }
 }
 

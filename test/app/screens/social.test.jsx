@@ -165,6 +165,12 @@ describe('search', () => {
 
   test('switches to People for an @handle', async () => {
     await fillField('Search Spritzfolk', '@oud');
+    // Until the debounced search starts, the same member shows as a suggestion.
+    await waitFor(() =>
+      expect(fakeApi.requests).toContainEqual(
+        expect.stringContaining('type=people'),
+      ),
+    );
     expect(
       await screen.findByRole('button', {name: 'Follow Oud Fan'}),
     ).toBeOnTheScreen();

@@ -4,8 +4,8 @@ import {getWrittenFields} from '@spritzfolk/rules/vaultWrites';
 import fc from 'fast-check';
 
 import {FRAGRANCES} from '../../fakeApi/fragrances';
-import {VirtualPhone} from './VirtualPhone';
-import {createUser, createVirtualServer} from './virtualServer';
+import {VirtualPhone} from '../support/VirtualPhone';
+import {createUser, createVirtualServer} from '../support/virtualServer';
 
 const USER = createUser('1');
 const PAGE_SIZE = 3;

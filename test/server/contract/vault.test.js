@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
 import {beforeEach, test} from 'node:test';
 
 import {
@@ -120,6 +121,35 @@ describeContract('vault', server => {
       ],
     );
     assert.equal(bottles[0].fillPct, 55);
+  });
+
+  test('a record carries the timestamp of each field', async () => {
+    await updateBottle(member, bottle.id, {fillPct: 30, updatedAt: 3000});
+    const [{fieldTimestamps}] = (await pullVault(member)).bottles;
+    assert.equal(fieldTimestamps.fillPct, 3000);
+    assert.equal(fieldTimestamps.notes, 1000);
+  });
+
+  test('a pull from an earlier commit returns the latest commit', async () => {
+    const {commitId} = await member.get('/vault/changes');
+    const writes = [buildNewBottleWrite()];
+    const result = await member.post('/vault/writes', {writes, commitId});
+    const page = await member.get(`/vault/changes?commitId=${commitId}`);
+    assert.notEqual(page.commitId, commitId);
+    assert.equal(page.commitId, result.commitId);
+  });
+
+  test('a phone whose last commit is unknown can neither pull nor write', async () => {
+    const commitId = randomUUID();
+    const expectedError = {status: 409, code: 'unknown_commit'};
+    await assert.rejects(
+      member.get(`/vault/changes?commitId=${commitId}`),
+      expectedError,
+    );
+    await assert.rejects(
+      member.post('/vault/writes', {writes: [], commitId}),
+      expectedError,
+    );
   });
 
   test('the value history needs Pro', async () => {

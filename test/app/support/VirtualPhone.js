@@ -1,14 +1,19 @@
-import {createTestDevice} from '../support/testDevice';
+import {createTestDevice} from './testDevice';
 
 /** The app keeps its HTTP client and storage in modules, so each phone loads its own. */
 function loadApp(adapter) {
   let app;
   jest.isolateModules(() => {
     require('axios').defaults.adapter = adapter;
-    // The push saga invalidates a cache tag that this module registers.
-    require('../../../src/queries/notifications');
     app = {
+      ...require('../../../src/queries/feeds'),
+      ...require('../../../src/queries/members'),
+      ...require('../../../src/queries/notifications'),
+      ...require('../../../src/queries/posts'),
+      ...require('../../../src/store/connection/slice'),
       ...require('../../../src/store/createStore'),
+      ...require('../../../src/store/drafts/slice'),
+      ...require('../../../src/store/entities/selectors'),
       ...require('../../../src/store/session/slice'),
       ...require('../../../src/store/session/thunks'),
       ...require('../../../src/store/storage'),
