@@ -1,10 +1,10 @@
-import {fitsCharacterLimit, isBlank} from './text.js';
+import {fitsCharacterLimit, isBlank, normalizeSpaces} from './text.js';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_TTL_MINUTES = 10;
-export const MAX_DISPLAY_NAME_CHARACTERS = 50;
+const MAX_DISPLAY_NAME_CHARACTERS = 50;
 export const MAX_BIO_CHARACTERS = 160;
-export const MAX_EMAIL_LENGTH = 254;
+const MAX_EMAIL_LENGTH = 254;
 
 // The HTML standard's pattern plus a required dot. It excludes the commas,
 // brackets and line breaks that would change a mail header.
@@ -21,7 +21,7 @@ export function validateEmail(email) {
 }
 
 export function normalizeDisplayName(input) {
-  return input.trim().replace(/\s+/g, ' ');
+  return normalizeSpaces(input);
 }
 
 export function validateDisplayName(displayName) {

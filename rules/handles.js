@@ -1,4 +1,3 @@
-export const MAX_HANDLE_LENGTH = 20;
 export const HANDLE_PATTERN = /^[a-z0-9_]{3,20}$/;
 
 const BRAND_NAME = 'spritzfolk';

@@ -1,9 +1,9 @@
 import {formatFragranceName} from './fragrances.js';
 import {tokenizeName} from './nameTokens.js';
 import {validateFragranceName, validateHouseName} from './privateFragrances.js';
-import {fitsCharacterLimit} from './text.js';
+import {fitsCharacterLimit, normalizeSpaces} from './text.js';
 
-export const MAX_ACCORDS = 10;
+const MAX_ACCORDS = 10;
 export const MAX_ORIGINALS = 5;
 export const POPULARITY_LABELS = new Map([
   [1, 'Obscure'],
@@ -19,10 +19,6 @@ const MIN_PRICE_PER_ML = 0.01;
 const MAX_PRICE_PER_ML = 1000;
 const MAX_TERMS = 20;
 const MAX_TERM_CHARACTERS = 60;
-
-function normalizeSpaces(text) {
-  return text.trim().replace(/\s+/g, ' ');
-}
 
 function normalizeTerms(terms) {
   return [...new Set(terms.map(normalizeSpaces).filter(Boolean))];

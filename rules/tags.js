@@ -12,21 +12,26 @@ export const FEATURED_TAGS = [
 const MIN_TAG_LETTERS = 2;
 const MAX_TAG_LETTERS = 30;
 // Combining marks are not letters, so they need a bound of their own.
-export const MAX_TAG_CODE_UNITS = 120;
+const MAX_TAG_CODE_UNITS = 120;
 
 const TOKEN_PATTERN = new RegExp(
   [
     // URLs and words are consumed whole, so a "#" or "@" inside starts nothing.
     String.raw`(?:https?://|www\.|[\w.-]{1,80}\.[a-z]{2,20}/)\S*`,
     String.raw`\w[\w#@]*`,
-    String.raw`#([\p{L}\p{N}](?:[\u200c\u200d]?[\p{L}\p{N}\p{M}])*)`,
+    // Japanese and Chinese keyboards type the full-width sign.
+    String.raw`[#＃]([\p{L}\p{N}](?:[\u200c\u200d]?[\p{L}\p{N}\p{M}])*)`,
     String.raw`@(\w+)`,
   ].join('|'),
   'giu',
 );
 
 export function normalizeTag(tag) {
-  return tag.trim().replace(/^#/, '').toLowerCase().normalize('NFC');
+  return tag
+    .trim()
+    .replace(/^[#＃]/, '')
+    .toLowerCase()
+    .normalize('NFC');
 }
 
 export function formatTag(tag) {
@@ -35,12 +40,12 @@ export function formatTag(tag) {
 }
 
 function hasTagLength(word) {
+  // Checked first: `normalize` is quadratic in a run of combining marks.
+  if (word.length > MAX_TAG_CODE_UNITS) {
+    return false;
+  }
   const letterCount = word.normalize('NFC').match(/[\p{L}\p{N}]/gu).length;
-  return (
-    letterCount >= MIN_TAG_LETTERS &&
-    letterCount <= MAX_TAG_LETTERS &&
-    word.length <= MAX_TAG_CODE_UNITS
-  );
+  return letterCount >= MIN_TAG_LETTERS && letterCount <= MAX_TAG_LETTERS;
 }
 
 function parseToken([text, tagWord, handleWord]) {
@@ -72,7 +77,7 @@ export function splitPostText(text) {
 export function findTagBeforeCursor(text, cursorIndex) {
   const match = text
     .slice(0, cursorIndex)
-    .match(/(?:^|\s)(#[\p{L}\p{N}\p{M}]{0,30})$/u);
+    .match(/(?:^|\s)([#＃][\p{L}\p{N}\p{M}]{0,30})$/u);
   return match?.[1] ?? null;
 }
 

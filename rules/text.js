@@ -21,6 +21,10 @@ export function isBlank(text) {
   return /^[\s\p{Default_Ignorable_Code_Point}]*$/u.test(text);
 }
 
+export function normalizeSpaces(text) {
+  return text.trim().replace(/\s+/g, ' ');
+}
+
 /** Removes case and Latin accents, so that "Hermès" equals "hermes". */
 export function foldText(text) {
   return text

@@ -8,10 +8,10 @@ import {Eta} from 'eta';
 import Fastify, {LogController} from 'fastify';
 
 import {createRequestScope, enforceAccess} from './core/access.js';
+import {acceptEmptyBodies} from './core/bodyParsers.js';
 import {connectDatabase} from './core/database.js';
 import {handleError, handleUnknownRoute} from './core/errorHandler.js';
 import {createJobRegistry} from './core/jobs.js';
-import {acceptEmptyJsonBodies} from './core/jsonBodies.js';
 import {createLoggerOptions, logResponse} from './core/logging.js';
 import {createMailer} from './core/mailer.js';
 import {limitRequestRate} from './core/rateLimits.js';
@@ -22,6 +22,8 @@ const FEATURES_DIRECTORY = path.join(import.meta.dirname, 'features');
 const MAX_JSON_BYTES = 128 * 1024;
 // A percent-encoded tag is longer than the router's default of 100.
 const MAX_PARAM_LENGTH = 1200;
+// A phone that loses its signal during an upload never closes the socket.
+const SOCKET_IDLE_TIMEOUT_MS = 120_000;
 
 function loadFeatureFiles(app, fileName) {
   return app.register(autoload, {
@@ -66,6 +68,7 @@ export async function buildApp({settings, pushSender = null, plugins = []}) {
     logController: new LogController({disableRequestLogging: true}),
     trustProxy: settings.trustedProxies,
     bodyLimit: MAX_JSON_BYTES,
+    connectionTimeout: SOCKET_IDLE_TIMEOUT_MS,
     routerOptions: {maxParamLength: MAX_PARAM_LENGTH},
     ajv: {customOptions: {coerceTypes: false}},
     frameworkErrors: handleError,
@@ -83,7 +86,7 @@ export async function buildApp({settings, pushSender = null, plugins = []}) {
 
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownRoute);
-  acceptEmptyJsonBodies(app);
+  acceptEmptyBodies(app);
 
   for (const plugin of plugins) {
     await app.register(plugin);

@@ -120,3 +120,8 @@ export function isTransientDatabaseError(error) {
 export function isDataException(error) {
   return error instanceof pg.DatabaseError && error.code.startsWith('22');
 }
+
+/** The referenced row, such as the viewer's account, was deleted in mid-request. */
+export function isForeignKeyViolation(error) {
+  return error instanceof pg.DatabaseError && error.code === '23503';
+}

@@ -1,5 +1,14 @@
-import {isDataException, isTransientDatabaseError} from './database.js';
-import {ApiError, InvalidInputError, NotFoundError} from './errors.js';
+import {
+  isDataException,
+  isForeignKeyViolation,
+  isTransientDatabaseError,
+} from './database.js';
+import {
+  ApiError,
+  InvalidInputError,
+  NotFoundError,
+  TooLargeError,
+} from './errors.js';
 
 function describeValidationError({validation, validationContext}) {
   const [{instancePath, keyword, message, params}] = validation;
@@ -23,8 +32,11 @@ function convertToApiError(error) {
       'That contains a character or number that can’t be saved.',
     );
   }
+  if (isForeignKeyViolation(error)) {
+    return new NotFoundError('item');
+  }
   if (error.statusCode === 413) {
-    return new ApiError(413, 'too_large', 'That is too large to send.');
+    return new TooLargeError('That is too large to send.');
   }
   if (error.statusCode >= 400 && error.statusCode < 500) {
     return new ApiError(error.statusCode, 'invalid_request', error.message);

@@ -19,6 +19,12 @@ export class NotFoundError extends ApiError {
   }
 }
 
+export class TooLargeError extends ApiError {
+  constructor(message) {
+    super(413, 'too_large', message);
+  }
+}
+
 /** Takes the result of a `validate*` rule: an error message, or null. */
 export function assertValid(errorMessage) {
   if (errorMessage) {

@@ -8,7 +8,7 @@ const REFILL_BATCH_SIZE = 100;
 const MAX_BATCHES_PER_PAGE = 10;
 
 export const CursorQuery = Type.Object({
-  cursor: Type.Optional(Type.String({pattern: '^\\d{1,13}_\\d{1,18}$'})),
+  cursor: Type.Optional(Type.String({pattern: '^(\\d{1,13}_\\d{1,18})?$'})),
 });
 
 function encodeCursor({timeMs, id}) {

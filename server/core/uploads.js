@@ -1,12 +1,12 @@
 import {describeSizeLimit} from '@spritzfolk/rules/media';
 
-import {ApiError, InvalidInputError} from './errors.js';
+import {InvalidInputError, TooLargeError} from './errors.js';
 
 const MULTIPART_OVERHEAD_BYTES = 64 * 1024;
 
-export class FileTooLargeError extends ApiError {
+export class FileTooLargeError extends TooLargeError {
   constructor(maxBytes) {
-    super(413, 'too_large', describeSizeLimit(maxBytes));
+    super(describeSizeLimit(maxBytes));
   }
 }
 
@@ -40,4 +40,11 @@ export async function receiveFile(request, maxBytes, consumeStream) {
     throw new FileTooLargeError(maxBytes);
   }
   return result;
+}
+
+/** As `receiveFile`, into one Buffer. */
+export async function receiveFileBytes(request, maxBytes) {
+  return Buffer.concat(
+    await receiveFile(request, maxBytes, stream => stream.toArray()),
+  );
 }

@@ -31,6 +31,8 @@ const postText = fc.string({
 const EXTRACTION_CASES = [
   ['Thai and Devanagari tags stay whole', '#น้ำหอม #इत्र', ['น้ำหอม', 'इत्र']],
   ['an inner joiner stays in the tag', '#عطر\u200cها', ['عطر\u200cها']],
+  ['a full-width sign starts a tag', '今日の＃香水', ['香水']],
+  ['stacked combining marks make none', `#ab${'\u0301'.repeat(200)}`, []],
   ['digits alone make a tag', '#4711', ['4711']],
   [
     'case and composition do not make a second tag',

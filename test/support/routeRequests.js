@@ -46,7 +46,7 @@ function createLeafArbitrary(schema, values) {
 }
 
 /** Generates values in the shape of a JSON schema, with leaves taken from `values`. */
-export function createSchemaArbitrary(schema, values) {
+function createSchemaArbitrary(schema, values) {
   const createChild = child => createSchemaArbitrary(child, values);
   if (!schema || 'const' in schema) {
     return fc.constant(schema?.const);

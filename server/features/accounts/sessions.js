@@ -89,6 +89,10 @@ export function deleteUserSessions(db, userId) {
 /** A device's push token moves to the session that registered it last. */
 export function setPushToken(db, tokenHash, pushToken) {
   return db.runTransaction(async transaction => {
+    // Two sessions that register one token at once would break its unique index.
+    await transaction.execute(
+      sql`select pg_advisory_xact_lock(hashtext(${pushToken}))`,
+    );
     await transaction.execute(sql`
       update sessions set push_token = null where push_token = ${pushToken}
     `);

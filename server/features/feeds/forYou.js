@@ -7,7 +7,7 @@ import {RANKING_DEPTH} from './ranking.js';
 /** The cursor is the rest of page 1's order, so any process can continue it. */
 export const RankedCursorQuery = Type.Object({
   cursor: Type.Optional(
-    Type.String({pattern: `^r(\\.\\d{1,18}){1,${RANKING_DEPTH}}$`}),
+    Type.String({pattern: `^(r(\\.\\d{1,18}){1,${RANKING_DEPTH}})?$`}),
   ),
 });
 

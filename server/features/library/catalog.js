@@ -1,15 +1,21 @@
 import {sql} from '../../core/database.js';
 import {NotFoundError} from '../../core/errors.js';
 
-/** Points each `alternativeTo` id that was merged at the entry that replaced it. */
+/**
+ * Points each `alternativeTo` id that was merged at the entry that replaced it.
+ * The other rows keep their identity, which `memoizeByIdentity` relies on.
+ */
 function redirectMergedOriginals(rows) {
   const mergedIntoIds = new Map(rows.map(row => [row.id, row.mergedIntoId]));
   const resolveId = id =>
     mergedIntoIds.get(id) ? resolveId(mergedIntoIds.get(id)) : id;
-  return rows.map(row => ({
-    ...row,
-    alternativeTo: row.alternativeTo.map(resolveId).filter(id => id !== row.id),
-  }));
+  return rows.map(row => {
+    if (!row.alternativeTo.some(id => mergedIntoIds.get(id))) {
+      return row;
+    }
+    const originalIds = row.alternativeTo.map(resolveId);
+    return {...row, alternativeTo: originalIds.filter(id => id !== row.id)};
+  });
 }
 
 /** An immutable snapshot of the library. */

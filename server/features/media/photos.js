@@ -1,11 +1,11 @@
 import {stat, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 
-import {MAX_PHOTO_BYTES, MAX_PHOTO_PIXELS} from '@spritzfolk/rules/media';
-import sharp from 'sharp';
+import {MAX_PHOTO_BYTES} from '@spritzfolk/rules/media';
+import pLimit from 'p-limit';
 
-import {ApiError} from '../../core/errors.js';
 import {FileTooLargeError} from '../../core/uploads.js';
+import {renderPhoto} from './decoding.js';
 import {UnsupportedMediaError} from './errors.js';
 import {PHOTO_FILE_NAMES} from './urls.js';
 
@@ -13,31 +13,19 @@ const FULL_SIZE = {width: 2048, height: 2048, fit: 'inside'};
 const FEED_SIZE = {width: 1080, height: 1080, fit: 'inside'};
 const THUMBNAIL_SIZE = {width: 256, height: 256, fit: 'cover'};
 
-// Each upload is decoded once, so libvips' cache would only hold memory.
-sharp.cache(false);
+// Concurrent decoders would add up their memory, and fill the thread pool that
+// also serves files and hashes sign-in codes.
+const enqueueDecoding = pLimit(1);
 
 /** sharp writes no EXIF, GPS or XMP data unless asked to. */
 async function renderJpeg(input, size) {
-  try {
-    return await sharp(input, {
-      limitInputPixels: MAX_PHOTO_PIXELS,
-      failOn: 'truncated',
-    })
-      .autoOrient()
-      .resize({...size, withoutEnlargement: true})
-      .flatten({background: 'white'})
-      .jpeg({quality: 82})
-      .toBuffer({resolveWithObject: true});
-  } catch (error) {
-    if (error.message.includes('pixel limit')) {
-      throw new ApiError(
-        413,
-        'too_large',
-        `That photo is too large. The limit is ${MAX_PHOTO_PIXELS / 1e6} megapixels.`,
-      );
-    }
+  const jpeg = await enqueueDecoding(renderPhoto, input, size, photo =>
+    photo.jpeg({quality: 82}).toBuffer({resolveWithObject: true}),
+  );
+  if (!jpeg) {
     throw new UnsupportedMediaError();
   }
+  return jpeg;
 }
 
 export async function convertPhoto(sourcePath, outputDirectory) {

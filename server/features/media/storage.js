@@ -19,6 +19,7 @@ const CONVERTERS_BY_MIME_TYPE = {
   'image/gif': convertPhoto,
   'video/mp4': convertVideo,
   'video/x-m4v': convertVideo,
+  'video/3gpp': convertVideo,
   'video/quicktime': convertVideo,
   'video/webm': convertVideo,
 };

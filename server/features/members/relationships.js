@@ -3,18 +3,22 @@ import {sql} from '../../core/database.js';
 import {InvalidInputError, NotFoundError} from '../../core/errors.js';
 import {createNotification} from '../notifications/events.js';
 
-/** Locking in id order lets two members act on each other without a deadlock. */
+/**
+ * Locking in id order lets two members act on each other without a deadlock.
+ * A deleted member's row is not awaited: their purge holds it, and then locks
+ * the rows of their followers.
+ */
 function runWithBothUsersLocked(scope, userId, callback) {
   if (userId === scope.viewer.id) {
     throw new InvalidInputError('You can’t follow or block yourself.');
   }
   return runScopedTransaction(scope, async transactionScope => {
     const users = await transactionScope.db.queryRows(sql`
-      select id, status = 'active' and handle is not null as "isPublic"
-      from users where id in (${scope.viewer.id}, ${userId})
+      select id from users
+      where id in (${scope.viewer.id}, ${userId}) and status = 'active' and handle is not null
       order by id for no key update
     `);
-    if (!users.find(user => user.id === userId)?.isPublic) {
+    if (users.length < 2) {
       throw new NotFoundError('profile');
     }
     await callback(transactionScope);

@@ -10,7 +10,7 @@ import {
   Type,
 } from '../../core/schemas.js';
 import {registerToggleRoutes} from '../../core/toggleRoutes.js';
-import {FragranceId} from '../library/schemas.js';
+import {FragranceParams} from '../library/schemas.js';
 import {defineProfileListRoute} from '../members/routes.js';
 import {createPost} from './creation.js';
 import {deletePost} from './deletion.js';
@@ -125,7 +125,7 @@ export default async function registerPostRoutes(app) {
   app.get('/fragrances/:id/posts', {
     schema: {
       summary: 'Lists the posts that tag a fragrance',
-      params: Type.Object({id: FragranceId}),
+      params: FragranceParams,
       querystring: CursorQuery,
       response: {200: Page(Post)},
     },

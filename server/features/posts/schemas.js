@@ -1,3 +1,4 @@
+import {MAX_PHOTOS} from '@spritzfolk/rules/media';
 import {MAX_POST_FRAGRANCES} from '@spritzfolk/rules/posts';
 
 import {Enum, Id, Nullable, Timestamp, Type, Uuid} from '../../core/schemas.js';
@@ -45,7 +46,9 @@ export const NewPost = Type.Object({
   clientId: Uuid,
   text: Type.String(),
   mediaIds: Type.Optional(Type.Array(Uuid, {default: []})),
-  altTexts: Type.Optional(Type.Array(Type.String(), {default: []})),
+  altTexts: Type.Optional(
+    Type.Array(Type.String(), {maxItems: MAX_PHOTOS, default: []}),
+  ),
   videoPosterId: Type.Optional(Nullable(Uuid)),
   fragranceIds: Type.Optional(
     Type.Array(FragranceId, {maxItems: MAX_POST_FRAGRANCES, default: []}),

@@ -2,6 +2,8 @@ import {fork} from 'node:child_process';
 import {once} from 'node:events';
 import path from 'node:path';
 
+import pLimit from 'p-limit';
+
 import {ApiError} from '../../core/errors.js';
 import {memoizeByIdentity} from '../../core/memoize.js';
 
@@ -29,6 +31,7 @@ function startWorker() {
     serialization: 'advanced',
     execArgv: [],
     // The worker parses members' files, so it inherits none of the secrets.
+    // ONNX Runtime reports usage to Microsoft unless this is set when it loads.
     env: {ORT_DISABLE_TELEMETRY: '1'},
   });
   const controller = new AbortController();
@@ -69,12 +72,14 @@ function startWorker() {
 
 /** Reads one photo at a time in a child process, which starts on demand. */
 export function createLabelReader() {
+  const enqueueTask = pLimit(1);
   let worker = null;
-  let queueEnd = Promise.resolve();
-  let queuedCount = 0;
 
   function assertQueueHasRoom() {
-    if (queuedCount >= MAX_QUEUED_PHOTOS) {
+    if (
+      enqueueTask.activeCount + enqueueTask.pendingCount >=
+      MAX_QUEUED_PHOTOS
+    ) {
       throw new ApiError(
         503,
         'scan_busy',
@@ -97,17 +102,11 @@ export function createLabelReader() {
 
   async function identifyLabel(photo, catalog) {
     assertQueueHasRoom();
-    queuedCount++;
-    const task = queueEnd
-      .then(() => readPhoto(photo, catalog))
-      .finally(() => queuedCount--);
-    queueEnd = Promise.allSettled([task]);
-    return task;
+    return enqueueTask(readPhoto, photo, catalog);
   }
 
   async function close() {
-    await queueEnd;
-    worker?.stop();
+    await enqueueTask(() => worker?.stop());
   }
 
   return {assertQueueHasRoom, identifyLabel, close};

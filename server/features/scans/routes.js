@@ -1,11 +1,10 @@
-import {buffer} from 'node:stream/consumers';
-
 import {MAX_PHOTO_BYTES} from '@spritzfolk/rules/media';
 
 import {runScopedTransaction} from '../../core/access.js';
+import {limitBufferedBytes} from '../../core/memoryBudget.js';
 import {consumeRateLimit} from '../../core/rateLimits.js';
 import {Nullable, Type, Uuid} from '../../core/schemas.js';
-import {receiveFile} from '../../core/uploads.js';
+import {receiveFileBytes} from '../../core/uploads.js';
 import {fetchAccount} from '../accounts/accounts.js';
 import {Account} from '../accounts/schemas.js';
 import {Fragrance, FragranceId} from '../library/schemas.js';
@@ -38,12 +37,16 @@ export default async function registerScanRoutes(app) {
       consumes: ['multipart/form-data'],
       response: {200: Scan},
     },
+    onRequest: limitBufferedBytes({
+      budgetBytes: 2 * MAX_PHOTO_BYTES,
+      maxBodyBytes: MAX_PHOTO_BYTES,
+    }),
     async handler(request) {
       const {scope} = request;
       await assertCanScan(scope);
       labelReader.assertQueueHasRoom();
       await consumeRateLimit(scope.db, SCANS_PER_MEMBER, scope.viewer.id);
-      const photo = await receiveFile(request, MAX_PHOTO_BYTES, buffer);
+      const photo = await receiveFileBytes(request, MAX_PHOTO_BYTES);
       const {candidateIds, isNameRead, sizeMl} =
         await labelReader.identifyLabel(photo, scope.catalog);
       return {

@@ -22,18 +22,19 @@ function registerSharePage(app, linkType, paramSchemas, buildPreview) {
       const scope = {...request.scope, viewer: ANONYMOUS_VIEWER, catalog};
       const [linkValue] = Object.values(request.params);
       reply.header('cache-control', 'no-cache');
-      try {
-        return reply.view('share', {
-          ...(await buildPreview(scope, request.params)),
-          pageUrl: `${app.settings.publicUrl}/${buildLinkPath(linkType, linkValue)}`,
-          appLink: buildAppLink(linkType, linkValue),
-        });
-      } catch (error) {
-        if (error instanceof NotFoundError) {
-          return reply.code(404).view('unavailable', {title: error.message});
-        }
+      return reply.view('share', {
+        ...(await buildPreview(scope, request.params)),
+        pageUrl: `${app.settings.publicUrl}/${buildLinkPath(linkType, linkValue)}`,
+        appLink: buildAppLink(linkType, linkValue),
+      });
+    },
+    async errorHandler(error, request, reply) {
+      if (!error.validation && !(error instanceof NotFoundError)) {
         throw error;
       }
+      return reply
+        .code(404)
+        .view('unavailable', {title: `This ${linkType} isn’t available.`});
     },
   });
 }

@@ -1,10 +1,10 @@
-import {buffer} from 'node:stream/consumers';
-
 import {MAX_SHEET_BYTES} from '@spritzfolk/rules/sheets';
+import pLimit from 'p-limit';
 
+import {limitBufferedBytes} from '../../core/memoryBudget.js';
 import {consumeRateLimit} from '../../core/rateLimits.js';
 import {Type} from '../../core/schemas.js';
-import {receiveFile} from '../../core/uploads.js';
+import {receiveFileBytes} from '../../core/uploads.js';
 import {previewTable} from './preview.js';
 import {Preview} from './schemas.js';
 import {sendPreview} from './serialization.js';
@@ -24,12 +24,19 @@ export default async function registerVaultImportRoutes(app) {
   const reader = createSheetReader();
   app.addHook('onClose', reader.close);
 
+  const reserveBodyBytes = limitBufferedBytes({
+    budgetBytes: 6 * MAX_SHEET_BYTES,
+    maxBodyBytes: MAX_SHEET_BYTES,
+  });
+  // A preview takes hundreds of times its sheet's memory, so one is built at a time.
+  const enqueuePreview = pLimit(1);
+
   async function respondWithPreview(reply, source) {
-    const table = await reader.readTable(source);
-    return sendPreview(
-      reply,
-      await previewTable(table, reply.request.scope.catalog),
+    const {catalog} = reply.request.scope;
+    const preview = await enqueuePreview(async () =>
+      previewTable(await reader.readTable(source), catalog),
     );
+    return sendPreview(reply, preview);
   }
 
   app.post('/vault/import/preview', {
@@ -39,9 +46,9 @@ export default async function registerVaultImportRoutes(app) {
       consumes: ['multipart/form-data'],
       response: {200: Preview},
     },
-    onRequest: limitPreviewRate,
+    onRequest: [reserveBodyBytes, limitPreviewRate],
     async handler(request, reply) {
-      const bytes = await receiveFile(request, MAX_SHEET_BYTES, buffer);
+      const bytes = await receiveFileBytes(request, MAX_SHEET_BYTES);
       return respondWithPreview(reply, {bytes});
     },
   });
@@ -53,7 +60,7 @@ export default async function registerVaultImportRoutes(app) {
       body: Type.Object({text: Type.String()}),
       response: {200: Preview},
     },
-    onRequest: limitPreviewRate,
+    onRequest: [reserveBodyBytes, limitPreviewRate],
     handler: ({body}, reply) => respondWithPreview(reply, {text: body.text}),
   });
 }

@@ -2,10 +2,12 @@ import assert from 'node:assert/strict';
 import {after, before, beforeEach, mock, test} from 'node:test';
 
 import {signIn} from '../../../dev/server/apiClient.js';
+import {sql} from '../../../server/core/database.js';
 import {purgeAccount} from '../../../server/features/accountDeletion/purge.js';
 import {APP_STORE_VARIABLES, createReceipt} from '../../support/appStore.js';
 import {createPhoto} from '../../support/media.js';
 import {startTestServer} from '../../support/server.js';
+import {waitUntil} from '../../support/waitUntil.js';
 
 let server, purgeJob, member, other;
 
@@ -97,6 +99,39 @@ test('a like group keeps its other members', async () => {
     items.map(({actor}) => actor.id),
     [third.id],
   );
+});
+
+test(
+  'an unfollow does not wait for the purge’s lock, which could deadlock',
+  {timeout: 10_000},
+  async () => {
+    await other.put(`/users/${member.id}/follow`);
+    await member.delete('/me');
+    await server.db.runTransaction(async transaction => {
+      await transaction.execute(
+        sql`select from users where id = ${member.id} for update`,
+      );
+      await assert.rejects(other.delete(`/users/${member.id}/follow`), {
+        status: 404,
+      });
+    });
+  },
+);
+
+test('a write that the purge overtakes gets 404', async () => {
+  const {id} = await other.createPost('Smoky today');
+  let responsePromise;
+  await server.db.runTransaction(async transaction => {
+    await transaction.execute(sql`delete from users where id = ${member.id}`);
+    responsePromise = member.request('PUT', `/posts/${id}/bookmark`);
+    await waitUntil(() =>
+      server.db.execute(sql`
+        select from pg_stat_activity
+        where datname = current_database() and wait_event_type = 'Lock'
+      `),
+    );
+  });
+  assert.equal((await responsePromise).status, 404);
 });
 
 test('the purge leaves an account that was not deleted', async () => {

@@ -99,3 +99,13 @@ test('known alternatives follow their original through a merge', async () => {
     ['creed-royal-oud-edp'],
   );
 });
+
+test('a reload keeps the identity of unchanged entries', async () => {
+  const {catalogCache} = server.app;
+  const expected = (await catalogCache.getCatalog()).getFragrance(
+    'dior-sauvage-edt',
+  );
+  await loadEntry('creed-erolfa-edp', 'Erolfa Reloaded');
+  const catalog = await catalogCache.getCatalog();
+  assert.equal(catalog.getFragrance('dior-sauvage-edt'), expected);
+});

@@ -96,13 +96,43 @@ test('a truncated photo is refused', async () => {
   );
 });
 
-test('a tiny file that claims a giant picture is refused', async () => {
-  const png = await createCanvas({width: 1, height: 1}).png().toBuffer();
+/** One pixel, under a header that claims `width` and `height`. */
+async function createMislabelledPng({width, height, progressive = false}) {
+  const png = await createCanvas({width: 1, height: 1})
+    .png({progressive})
+    .toBuffer();
   // The IHDR chunk holds the width at byte 16, the height at 20 and its CRC at 29.
-  png.writeUInt32BE(30_000, 16);
-  png.writeUInt32BE(30_000, 20);
+  png.writeUInt32BE(width, 16);
+  png.writeUInt32BE(height, 20);
   png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
+  return png;
+}
+
+test('a tiny file that claims a giant picture is refused', async () => {
+  const png = await createMislabelledPng({width: 9000, height: 9000});
   await assert.rejects(member.upload('/media', png), /52 megapixels/);
+});
+
+test('a picture with overlong rows is refused', async () => {
+  const png = await createMislabelledPng({width: 100_000, height: 500});
+  await assert.rejects(member.upload('/media', png), /16,384 pixels a side/);
+});
+
+test('an interlaced PNG has a lower pixel limit', async () => {
+  const png = await createMislabelledPng({
+    width: 7000,
+    height: 7000,
+    progressive: true,
+  });
+  await assert.rejects(member.upload('/media', png), /up to 26 megapixels/);
+});
+
+test('a progressive JPEG has a lower pixel limit', async () => {
+  const jpeg = await createCanvas().jpeg({progressive: true}).toBuffer();
+  const frameHeaderOffset = jpeg.indexOf(Buffer.from([0xff, 0xc2]));
+  jpeg.writeUInt16BE(7000, frameHeaderOffset + 5);
+  jpeg.writeUInt16BE(7000, frameHeaderOffset + 7);
+  await assert.rejects(member.upload('/media', jpeg), /up to 26 megapixels/);
 });
 
 test('a photo over 25 MB is refused', async () => {
@@ -134,6 +164,24 @@ test('a video is served without its location', async () => {
   assert.ok(video.includes(location));
   const media = await member.upload('/media', video);
   assert.equal((await downloadFile(media.url)).includes(location), false);
+});
+
+test('a truncated video is refused, not shortened', async () => {
+  const video = await createPhoneVideo({durationS: 10});
+  await assert.rejects(member.upload('/media', video.subarray(0, -30)), {
+    status: 415,
+  });
+});
+
+test('a video with far more frames than a camera records is refused', async () => {
+  const video = await createPhoneVideo({durationS: 31_000});
+  // A larger timescale, at byte 16 of the mdhd box, plays the frames in 31 s.
+  const timescaleOffset = video.indexOf('mdhd') + 16;
+  video.writeUInt32BE(
+    1000 * video.readUInt32BE(timescaleOffset),
+    timescaleOffset,
+  );
+  await assert.rejects(member.upload('/media', video), {status: 415});
 });
 
 test('media is served in ranges, with a bounded cache lifetime', async () => {

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, beforeEach, test} from 'node:test';
 
+import {signIn} from '../../../dev/server/apiClient.js';
 import {sql} from '../../../server/core/database.js';
 import {startTestServer} from '../../support/server.js';
 
@@ -24,6 +25,12 @@ async function listPushMessages() {
   return server.pushes
     .filter(({token}) => token === author.handle)
     .map(({message}) => message);
+}
+
+function listPushJobs({db}) {
+  return db.queryRows(sql`
+    select id from graphile_worker.jobs where task_identifier = 'push_notification'
+  `);
 }
 
 async function countUnread() {
@@ -96,6 +103,33 @@ test('a device that another member registers stops getting the first one’s pus
   assert.deepEqual(await listPushMessages(), []);
 });
 
+test('sessions that register one device at the same time all succeed', async () => {
+  const responses = await Promise.all(
+    [author, firstFan, secondFan].map(member =>
+      member.request('PUT', '/me/push-token', {token: 'shared-device'}),
+    ),
+  );
+  assert.deepEqual(
+    responses.map(({status}) => status),
+    [204, 204, 204],
+  );
+});
+
+test('one unreachable device does not repeat the push on the others', async context => {
+  const oldPhone = await signIn(server, author.email);
+  await oldPhone.put('/me/push-token', {token: 'unregistered'});
+  const {send} = server.app.pushSender;
+  context.mock.method(server.app.pushSender, 'send', push =>
+    push.token === 'unregistered'
+      ? Promise.reject(new Error('Unknown token'))
+      : send(push),
+  );
+
+  await firstFan.put(`/posts/${post.id}/like`);
+  assert.equal((await listPushMessages()).length, 1);
+  assert.deepEqual(await listPushJobs(server), []);
+});
+
 test('a like that arrives after the list was loaded stays unread', async () => {
   await firstFan.put(`/posts/${post.id}/like`);
   const {items} = await author.get('/notifications');
@@ -120,10 +154,7 @@ test('a server without a push sender queues no push', async context => {
   const [followee, follower] = await plainServer.createMembers(2);
   await follower.put(`/users/${followee.id}/follow`);
 
-  const jobs = await plainServer.db.queryRows(sql`
-    select id from graphile_worker.jobs where task_identifier = 'push_notification'
-  `);
-  assert.deepEqual(jobs, []);
+  assert.deepEqual(await listPushJobs(plainServer), []);
   assert.deepEqual(await followee.get('/notifications/unread-count'), {
     count: 1,
   });

@@ -164,3 +164,30 @@ test('the share page shows markup in a post as text', async () => {
   assert.ok(html.includes('&quot;&gt;&lt;b&gt;bold'));
   assert.equal(html.includes('<b>'), false);
 });
+
+test('an empty cursor asks for the first page', async () => {
+  await reader.put(`/users/${author.id}/follow`);
+  for (const path of ['/feeds/following', '/feeds/for-you']) {
+    assert.deepEqual(
+      await reader.get(`${path}?cursor=`),
+      await reader.get(path),
+    );
+  }
+});
+
+test('a like without a body may name a form as its content type', async () => {
+  const response = await fetch(`${server.url}/v1/posts/${post.id}/like`, {
+    method: 'PUT',
+    headers: {
+      authorization: `Bearer ${reader.token}`,
+      'content-type': 'application/x-www-form-urlencoded',
+    },
+  });
+  assert.equal(response.status, 204);
+});
+
+test('a damaged share link gets the unavailable page', async () => {
+  const response = await fetch(`${server.url}/posts/${post.id}).`);
+  assert.equal(response.status, 404);
+  assert.match(await response.text(), /the link may be incomplete/);
+});

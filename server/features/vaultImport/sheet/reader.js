@@ -1,10 +1,10 @@
-import pLimit from 'p-limit';
 import {Piscina} from 'piscina';
 
 import {assertValid} from '../../../core/errors.js';
 
 const IDLE_TIMEOUT_MS = 60_000;
 const MAX_HEAP_MB = 80;
+const MAX_YOUNG_GENERATION_MB = 6;
 
 function describeWorkerFailure(error) {
   if (error.code !== 'ERR_WORKER_OUT_OF_MEMORY') {
@@ -26,16 +26,20 @@ export function createSheetReader() {
     minThreads: 0,
     maxThreads: 1,
     idleTimeout: IDLE_TIMEOUT_MS,
-    resourceLimits: {maxOldGenerationSizeMb: MAX_HEAP_MB},
+    resourceLimits: {
+      maxOldGenerationSizeMb: MAX_HEAP_MB,
+      maxYoungGenerationSizeMb: MAX_YOUNG_GENERATION_MB,
+    },
   });
-  // Piscina's own queue stalls when its only worker dies, so tasks wait here.
-  const enqueueTask = pLimit(1);
   return {
-    /** @param source `{bytes}` or `{text}`. */
+    /**
+     * Calls must not overlap: Piscina's queue stalls when its only worker dies.
+     * @param source `{bytes}` or `{text}`.
+     */
     async readTable(source) {
-      const {table, errorMessage} = await enqueueTask(() =>
-        pool.run(source),
-      ).catch(describeWorkerFailure);
+      const {table, errorMessage} = await pool
+        .run(source)
+        .catch(describeWorkerFailure);
       assertValid(errorMessage);
       return table;
     },
