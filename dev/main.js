@@ -1,6 +1,7 @@
 import path from 'node:path';
 
 import closeWithGrace from 'close-with-grace';
+import getPort from 'get-port';
 import {createServer as createViteServer} from 'vite';
 
 import {readSettings} from '../server/settings.js';
@@ -11,9 +12,14 @@ import {createDevDatabaseIfMissing, DATABASE_URL} from './server/databases.js';
 import {startMailbox} from './server/mailbox.js';
 import {createServerStandIns} from './server/standIns.js';
 
-const apiPort = process.env.PORT ?? '4000';
+const apiPort = Number(process.env.PORT ?? 4000);
 const webPort = Number(process.env.WEB_PORT ?? 5173);
 const apiUrl = `http://127.0.0.1:${apiPort}`;
+
+if ((await getPort({port: apiPort, host: '127.0.0.1'})) !== apiPort) {
+  console.error(`Port ${apiPort} is in use. Set PORT to a free one.`);
+  process.exit(1);
+}
 
 try {
   await createDevDatabaseIfMissing();
@@ -37,7 +43,7 @@ const app = await startServer({
     ...variables,
     DATABASE_URL,
     SMTP_URL: mailbox.url,
-    PORT: apiPort,
+    PORT: String(apiPort),
   }),
   plugins: [...plugins, mailbox.registerRoutes],
   ...standIns,

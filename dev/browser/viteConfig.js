@@ -30,9 +30,10 @@ const workletsPlugin = {
   },
 };
 
-/** The panel's offline switch sets this cookie. */
+/** The panel's offline switch sets this cookie. The panel itself stays online. */
 function dropRequestIfOffline(request) {
-  if (request.headers.cookie?.includes('offline=true')) {
+  const {cookie = '', referer = ''} = request.headers;
+  if (cookie.includes('offline=true') && !referer.endsWith('/panel.html')) {
     request.socket.destroy();
     return false;
   }

@@ -1,7 +1,6 @@
 import {useEffect, useState} from 'react';
 
 import {requestStore} from '../../device/storeClient';
-import './store.css';
 
 const POLL_INTERVAL_MS = 1000;
 const OUTCOME_LABELS = {

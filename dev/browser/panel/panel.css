@@ -57,6 +57,14 @@ code {
 small {
   color: #5f5f5f;
 }
+.subscription {
+  flex-wrap: wrap;
+}
+.subscription div {
+  display: flex;
+  gap: 4px;
+  width: 100%;
+}
 
 @media (width < 500px) {
   body {

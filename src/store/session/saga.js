@@ -17,6 +17,7 @@ import {queueRevocation} from './revocationSaga';
 import {
   accountReceived,
   selectAccount,
+  selectMayBeDeleted,
   sessionEnded,
   sessionStarted,
 } from './slice';
@@ -36,7 +37,11 @@ function* restoreSession() {
 
 function* endSessionIfUnauthorized({isSessionRejected}) {
   if (isSessionRejected) {
-    yield put(sessionEnded({reason: 'unauthorized'}));
+    // The response to a deletion may be lost, or follow another request's 401.
+    const reason = (yield select(selectMayBeDeleted))
+      ? 'deletion'
+      : 'unauthorized';
+    yield put(sessionEnded({reason}));
   }
 }
 

@@ -2,7 +2,7 @@ import {createSlice} from '@reduxjs/toolkit';
 
 const sessionSlice = createSlice({
   name: 'session',
-  initialState: {isRestoring: true, account: null},
+  initialState: {isRestoring: true, account: null, mayBeDeleted: false},
   reducers: {
     /** Payload: `{token, user}`. The token stays out of the store. */
     sessionStarted: (state, {payload}) => ({
@@ -17,15 +17,24 @@ const sessionSlice = createSlice({
     accountReceived(state, {payload: account}) {
       if (state.account?.id === account.id) {
         state.account = account;
+        state.mayBeDeleted = false;
       }
+    },
+    deletionRequested(state) {
+      state.mayBeDeleted = true;
     },
   },
 });
 
-export const {accountReceived, sessionEnded, sessionStarted} =
-  sessionSlice.actions;
+export const {
+  accountReceived,
+  deletionRequested,
+  sessionEnded,
+  sessionStarted,
+} = sessionSlice.actions;
 
 export const selectAccount = state => state.session.account;
+export const selectMayBeDeleted = state => state.session.mayBeDeleted;
 export const selectUserId = state => selectAccount(state)?.id;
 export const selectIsPro = state => selectAccount(state)?.pro.active ?? false;
 

@@ -70,6 +70,32 @@ describe('sign-out', () => {
   });
 });
 
+describe('after a deletion request gets no response, a 401', () => {
+  async function receiveUnauthorized() {
+    phone.handleRequest = () => ({status: 401});
+    await phone.dispatch(app.syncRequested());
+  }
+
+  beforeEach(async () => {
+    await phone.dispatch(app.draftChanged('post', {text: 'Half a thought'}));
+    goOffline();
+    await expect(phone.store.dispatch(app.deleteAccount())).rejects.toThrow();
+  });
+
+  test('deletes the member’s data from the phone', async () => {
+    await receiveUnauthorized();
+    expect(await app.storage.getAllKeys()).toEqual([]);
+  });
+
+  test('keeps it if the account has loaded since', async () => {
+    await phone.dispatch(app.accountReceived(USER));
+    await receiveUnauthorized();
+    expect(await app.storage.getAllKeys()).toContain(
+      app.getMemberKey(USER.id, 'drafts'),
+    );
+  });
+});
+
 test.each([
   ['a proxy’s 502', false, {status: 502, data: '<h1>Bad Gateway</h1>'}],
   ['a proxy’s 503', false, {status: 503, data: ''}],

@@ -14,6 +14,7 @@ function loadApp(adapter) {
       ...require('../../../src/store/createStore'),
       ...require('../../../src/store/drafts/slice'),
       ...require('../../../src/store/entities/selectors'),
+      ...require('../../../src/store/session/deleteAccount'),
       ...require('../../../src/store/session/slice'),
       ...require('../../../src/store/session/thunks'),
       ...require('../../../src/store/storage'),
