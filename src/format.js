@@ -44,6 +44,18 @@ export function pluralize(count, singular, plural = `${singular}s`) {
   return count === 1 ? singular : plural;
 }
 
+/** "1 wear" or "3 wears". */
+export function formatQuantity(count, singular, plural) {
+  return `${count} ${pluralize(count, singular, plural)}`;
+}
+
+/** "warm, woody and sweet". Hermes has no Intl.ListFormat. */
+export function formatList(phrases) {
+  return phrases.length > 1
+    ? `${phrases.slice(0, -1).join(', ')} and ${phrases.at(-1)}`
+    : phrases[0];
+}
+
 export function formatDuration(durationS) {
   const wholeSeconds = Math.round(durationS);
   const seconds = String(wholeSeconds % 60).padStart(2, '0');

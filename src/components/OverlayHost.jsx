@@ -2,6 +2,8 @@ import {createContext, useContext, useEffect, useId, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Portal} from 'react-native-paper';
 
+import ToastHost from './ToastHost';
+
 const OverlayStackContext = createContext(null);
 
 /** Adds the caller to the open overlays. Returns true while another is above it. */
@@ -17,20 +19,23 @@ export function useIsOverlayCovered() {
   return openIds.slice(0, -1).includes(id);
 }
 
-/** Overlays mount here, above `children`, which screen readers then skip. */
+/** Overlays and toasts mount here. Screen readers skip `children` under an overlay. */
 export default function OverlayHost({children}) {
   const [openIds, setOpenIds] = useState([]);
+  const hasOverlay = openIds.length > 0;
   return (
     <OverlayStackContext value={[openIds, setOpenIds]}>
-      <Portal.Host>
-        {/* If flattened, a change of aria-hidden would reparent the native screens. */}
-        <View
-          collapsable={false}
-          aria-hidden={openIds.length > 0}
-          style={styles.content}>
-          {children}
-        </View>
-      </Portal.Host>
+      <ToastHost hasOverlay={hasOverlay}>
+        <Portal.Host>
+          {/* If flattened, a change of aria-hidden would reparent the native screens. */}
+          <View
+            collapsable={false}
+            aria-hidden={hasOverlay}
+            style={styles.content}>
+            {children}
+          </View>
+        </Portal.Host>
+      </ToastHost>
     </OverlayStackContext>
   );
 }

@@ -44,6 +44,7 @@ function ListPlaceholder({query, skeleton, emptyState}) {
  * states. Other props go to FlashList.
  * @param query The result of an infinite query, or of a query for `{items}`.
  * @param items Replaces the query's own items.
+ * @param onRefresh Refreshes the list's header when the member pulls down.
  */
 export default function PagedList({
   query,
@@ -51,6 +52,7 @@ export default function PagedList({
   skeleton,
   emptyState,
   endOfList = null,
+  onRefresh,
   ...listProps
 }) {
   useRetryOnReconnect(query);
@@ -63,6 +65,11 @@ export default function PagedList({
     }
   }
 
+  function refreshList() {
+    onRefresh?.();
+    return query.refetch({refetchCachedPages: false}).unwrap();
+  }
+
   return (
     <FlashList
       data={data}
@@ -72,11 +79,7 @@ export default function PagedList({
       maintainVisibleContentPosition={POSITION_MAINTENANCE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      refreshControl={
-        <PullToRefresh
-          onRefresh={() => query.refetch({refetchCachedPages: false}).unwrap()}
-        />
-      }
+      refreshControl={<PullToRefresh onRefresh={refreshList} />}
       ListEmptyComponent={
         <ListPlaceholder
           query={query}

@@ -2,30 +2,12 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {useAsyncAction} from '../hooks/useAsyncAction';
-import {MIN_TOUCH_SIZE, spacing} from '../theme';
+import {spacing} from '../theme';
 import Button from './Button';
-import Icon from './Icon';
 import Notice from './Notice';
+import OptionRow from './OptionRow';
 import Sheet from './Sheet';
 import Text from './Text';
-import Touchable from './Touchable';
-
-function ReasonOption({label, isSelected, onPress}) {
-  return (
-    <Touchable
-      role="radio"
-      aria-label={label}
-      aria-checked={isSelected}
-      onPress={onPress}
-      style={styles.option}>
-      <Icon
-        name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
-        color={isSelected ? 'primary' : 'textSecondary'}
-      />
-      <Text style={styles.optionLabel}>{label}</Text>
-    </Touchable>
-  );
-}
 
 /**
  * Asks for one reason. It closes after `onConfirm(reason)` succeeds.
@@ -70,8 +52,9 @@ export default function ReasonSheet({
       </Text>
       <View role="radiogroup" aria-label="Reason">
         {Object.entries(labelsByReason).map(([reason, label]) => (
-          <ReasonOption
+          <OptionRow
             key={reason}
+            role="radio"
             label={label}
             isSelected={reason === selectedReason}
             onPress={() => setSelectedReason(reason)}
@@ -84,11 +67,4 @@ export default function ReasonSheet({
 
 const styles = StyleSheet.create({
   content: {gap: spacing.sm},
-  option: {
-    minHeight: MIN_TOUCH_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-  },
-  optionLabel: {flex: 1},
 });

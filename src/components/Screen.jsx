@@ -12,9 +12,15 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, spacing} from '../theme';
 import OfflineBanner from './OfflineBanner';
 import ScreenHeader from './ScreenHeader';
+import {useToastInset} from './ToastHost';
 
-function ScrollingBody({footer, bottomInset, contentStyle, ...scrollProps}) {
-  const [footerHeight, setFooterHeight] = useState(0);
+function ScrollingBody({
+  footer,
+  footerHeight,
+  bottomInset,
+  contentStyle,
+  ...scrollProps
+}) {
   return (
     <>
       <KeyboardAwareScrollView
@@ -23,9 +29,7 @@ function ScrollingBody({footer, bottomInset, contentStyle, ...scrollProps}) {
         contentContainerStyle={[styles.scrollContent, contentStyle]}
         {...scrollProps}
       />
-      <KeyboardStickyView
-        offset={{opened: bottomInset}}
-        onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
+      <KeyboardStickyView offset={{opened: bottomInset}}>
         {footer}
       </KeyboardStickyView>
     </>
@@ -46,6 +50,7 @@ function FixedBody({footer, children}) {
  * @param header Replaces the header that `title`, `actions` and `isModal` describe.
  * @param footer The content of a fixed action bar, kept above the keyboard.
  * @param isScrollable Wraps `children` in a padded scroll view. Lists scroll themselves.
+ * @param toastOffset Raises toasts above a floating button.
  */
 export default function Screen({
   title,
@@ -54,14 +59,18 @@ export default function Screen({
   header,
   footer,
   isScrollable = false,
+  toastOffset = 0,
   ...bodyProps
 }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const isTab = tabBarHeight !== undefined;
   const bottomInset = isTab ? 0 : insets.bottom;
   const onBack = !isTab && navigation.canGoBack() ? navigation.goBack : null;
   const Body = isScrollable ? ScrollingBody : FixedBody;
+  useToastInset((tabBarHeight ?? bottomInset) + footerHeight + toastOffset);
 
   return (
     <View
@@ -79,7 +88,15 @@ export default function Screen({
       )}
       <OfflineBanner />
       <Body
-        footer={footer && <View style={styles.footer}>{footer}</View>}
+        footer={
+          <View
+            onLayout={event =>
+              setFooterHeight(event.nativeEvent.layout.height)
+            }>
+            {footer && <View style={styles.footer}>{footer}</View>}
+          </View>
+        }
+        footerHeight={footerHeight}
         bottomInset={bottomInset}
         {...bodyProps}
       />

@@ -4,7 +4,6 @@ import {useSelector} from 'react-redux';
 
 import OverlayHost from '../components/OverlayHost';
 import PostOverlayProvider from '../components/post/PostOverlayProvider';
-import Toast from '../components/Toast';
 import {selectSessionStatus} from '../store/session/slice';
 import {colors} from '../theme';
 import {renderScreenLayout} from './screenLayout';
@@ -51,7 +50,6 @@ export default function RootNavigator() {
           </Stack.Navigator>
         </PostOverlayProvider>
       </OverlayHost>
-      <Toast />
     </NavigationContainer>
   );
 }

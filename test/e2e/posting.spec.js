@@ -117,3 +117,14 @@ test('a tag suggestion completes the tag being typed', async () => {
     'Risked it #BlindBuy ',
   );
 });
+
+test('the toast after posting sits above the compose button', async () => {
+  await phone.fillField('Post text', 'Vetiver weather');
+  await phone.tapButton('Post');
+  const composeButtonBox = await phone.getButton('New post').boundingBox();
+
+  await expect(async () => {
+    const {y, height} = await phone.getButton('View').boundingBox();
+    expect(y + height).toBeLessThanOrEqual(composeButtonBox.y);
+  }).toPass();
+});

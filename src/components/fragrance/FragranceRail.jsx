@@ -16,6 +16,7 @@ function describeMainAccords(fragrance) {
 export default function FragranceRail({
   fragrances,
   getCaption = describeMainAccords,
+  showsTier = true,
   onPress,
 }) {
   const openFragrance = useOpenFragrance();
@@ -25,6 +26,7 @@ export default function FragranceRail({
       renderItem={({item, index}) => (
         <FragranceCard
           fragrance={item}
+          flagLabel={showsTier ? item.tier : null}
           onPress={onPress ?? openFragrance}
           style={styles.card}>
           <Text variant="caption" color="textSecondary" numberOfLines={1}>

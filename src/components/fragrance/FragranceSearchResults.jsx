@@ -1,6 +1,7 @@
 import {useListPopularFragrancesQuery} from '../../queries/explore';
 import {useSearchFragrancesQuery} from '../../queries/search';
 import EmptyState from '../EmptyState';
+import ListHeading from '../ListHeading';
 import PagedList from '../PagedList';
 import RowSkeleton from '../skeleton/RowSkeleton';
 import FragranceRow from './FragranceRow';
@@ -14,6 +15,7 @@ export default function FragranceSearchResults({searchText, onPress}) {
   return (
     <PagedList
       query={searchText ? searchQuery : popularQuery}
+      ListHeaderComponent={searchText ? null : <ListHeading title="Popular" />}
       renderItem={({item}) => (
         <FragranceRow fragrance={item} onPress={onPress} />
       )}

@@ -7,13 +7,19 @@ import Avatar from './Avatar';
 import MemberName from './MemberName';
 
 /** An avatar, name and handle that fill a row. `detail` follows the handle. */
-export default function MemberIdentity({member, detail, avatarSize, onPress}) {
+export default function MemberIdentity({
+  member,
+  detail,
+  avatarSize,
+  isCompact,
+  onPress,
+}) {
   const Container = onPress ? Touchable : View;
   return (
     <Container onPress={onPress} style={styles.identity}>
       <Avatar member={member} size={avatarSize} />
       <View style={styles.texts}>
-        <MemberName member={member} />
+        <MemberName member={member} isCompact={isCompact} />
         <View style={styles.secondLine}>
           <Text
             variant="caption"
@@ -23,7 +29,7 @@ export default function MemberIdentity({member, detail, avatarSize, onPress}) {
             @{member.handle}
           </Text>
           {Boolean(detail) && (
-            <Text variant="caption" color="textSecondary">
+            <Text variant="caption" color="textSecondary" style={styles.detail}>
               {` · ${detail}`}
             </Text>
           )}
@@ -43,4 +49,5 @@ const styles = StyleSheet.create({
   texts: {flex: 1},
   secondLine: {flexDirection: 'row'},
   handle: {flexShrink: 1},
+  detail: {flexShrink: 0},
 });

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
@@ -9,29 +8,26 @@ import PagedList from '../PagedList';
 import RowSkeleton from '../skeleton/RowSkeleton';
 import FollowButton from './FollowButton';
 import MemberIdentity from './MemberIdentity';
+import {useOpenMember} from './useOpenMember';
 
 /** `children` is the row's button. */
 export function MemberRow({member, onPress, children}) {
   return (
     <View style={styles.row}>
-      <MemberIdentity member={member} onPress={onPress} />
+      <MemberIdentity member={member} isCompact onPress={onPress} />
       {children}
     </View>
   );
 }
 
 const FollowableMemberRow = memo(({userId}) => {
-  const navigation = useNavigation();
+  const openMember = useOpenMember();
   const member = useSelector(state => selectMember(state, userId));
   if (!member) {
     return null;
   }
   return (
-    <MemberRow
-      member={member}
-      onPress={() =>
-        navigation.push('Member', {userId, handle: member.handle})
-      }>
+    <MemberRow member={member} onPress={() => openMember(member)}>
       <FollowButton member={member} style={styles.button} />
     </MemberRow>
   );

@@ -1,14 +1,30 @@
 import {StyleSheet, View} from 'react-native';
 
-import {colors, radii, spacing} from '../../theme';
+import Badge from '../Badge';
 import Icon from '../Icon';
 import Text from '../Text';
 
-/** A display name, with the Official badge when the member has the flag. */
+const OFFICIAL_ICON = 'check-decagram';
+
+function OfficialBadge({isCompact}) {
+  return isCompact ? (
+    <View accessible role="img" aria-label="Official">
+      <Icon name={OFFICIAL_ICON} size={16} color="primary" />
+    </View>
+  ) : (
+    <Badge icon={OFFICIAL_ICON} label="Official" />
+  );
+}
+
+/**
+ * A display name, with the Official badge when the member has the flag.
+ * @param isCompact Reduces the badge to its icon, for a name beside a button.
+ */
 export default function MemberName({
   member,
   variant = 'bodyBold',
   numberOfLines = 1,
+  isCompact = false,
   style,
 }) {
   return (
@@ -16,14 +32,7 @@ export default function MemberName({
       <Text variant={variant} numberOfLines={numberOfLines} style={styles.name}>
         {member.displayName}
       </Text>
-      {member.isOfficial && (
-        <View style={styles.badge}>
-          <Icon name="check-decagram" size={13} color="primary" />
-          <Text variant="caption" color="primary">
-            Official
-          </Text>
-        </View>
-      )}
+      {member.isOfficial && <OfficialBadge isCompact={isCompact} />}
     </View>
   );
 }
@@ -36,14 +45,4 @@ const styles = StyleSheet.create({
     columnGap: 6,
   },
   name: {maxWidth: '100%', flexShrink: 1},
-  badge: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 2,
-    paddingLeft: spacing.xs,
-    paddingRight: 6,
-    paddingVertical: 1,
-    borderRadius: radii.round,
-    backgroundColor: colors.primaryTint,
-  },
 });

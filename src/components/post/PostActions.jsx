@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 
-import {formatCount, pluralize} from '../../format';
+import {formatCount, formatQuantity} from '../../format';
 import {useShareLink} from '../../hooks/useShareLink';
 import {useToggle} from '../../hooks/useToggle';
 import {MIN_TOUCH_SIZE, spacing} from '../../theme';
@@ -29,7 +29,7 @@ function LikeButton({postId}) {
   return (
     <CountButton
       icon={isOn ? 'heart' : 'heart-outline'}
-      label={`${isOn ? 'Unlike' : 'Like'}, ${count} ${pluralize(count, 'like')}`}
+      label={`${isOn ? 'Unlike' : 'Like'}, ${formatQuantity(count, 'like')}`}
       count={count}
       color={isOn ? 'danger' : 'textSecondary'}
       onPress={toggle}
@@ -43,7 +43,7 @@ function RepostButton({postId}) {
   return (
     <CountButton
       icon="repeat-variant"
-      label={`${isOn ? 'Reposted' : 'Repost'}, ${count} ${pluralize(count, 'repost')}`}
+      label={`${isOn ? 'Reposted' : 'Repost'}, ${formatQuantity(count, 'repost')}`}
       count={count}
       color={isOn ? 'primary' : 'textSecondary'}
       onPress={() => openOverlay('repost', {postId})}
@@ -74,7 +74,7 @@ export default function PostActions({post, author}) {
         <LikeButton postId={id} />
         <CountButton
           icon="comment-outline"
-          label={`Reply, ${replyCount} ${pluralize(replyCount, 'reply', 'replies')}`}
+          label={`Reply, ${formatQuantity(replyCount, 'reply', 'replies')}`}
           count={replyCount}
           onPress={() => navigation.navigate('Composer', {replyToId: id})}
         />

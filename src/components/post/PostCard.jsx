@@ -16,6 +16,7 @@ import {useOpenFragrance} from '../fragrance/useOpenFragrance';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
 import MemberIdentity from '../member/MemberIdentity';
+import {useOpenMember} from '../member/useOpenMember';
 import Notice from '../Notice';
 import Text from '../Text';
 import MediaGrid from './MediaGrid';
@@ -80,6 +81,7 @@ function PostContent({post}) {
 function PostCard({postId, isSubject = false, isInThread = isSubject}) {
   const navigation = useNavigation();
   const openOverlay = usePostOverlay();
+  const openMember = useOpenMember();
   const post = useSelector(state => selectDisplayedPost(state, postId));
   const author = useSelector(state => selectMember(state, post?.authorId));
   const reposter = useSelector(state => selectReposter(state, postId));
@@ -114,12 +116,7 @@ function PostCard({postId, isSubject = false, isInThread = isSubject}) {
         <MemberIdentity
           member={author}
           detail={formatAge(post.createdAt)}
-          onPress={() =>
-            navigation.push('Member', {
-              userId: author.id,
-              handle: author.handle,
-            })
-          }
+          onPress={() => openMember(author)}
         />
         <IconButton
           icon="dots-horizontal"

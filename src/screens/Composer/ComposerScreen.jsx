@@ -47,13 +47,14 @@ export default function ComposerScreen({navigation, route: {params = {}}}) {
   } = useDraft(params, () =>
     replyToId
       ? navigation.goBack()
-      : navigation.popTo('Tabs', {screen: 'Home'}),
+      : navigation.popTo('Tabs', {screen: 'Home', params: {hasNewPost: true}}),
   );
 
   const {title, placeholder} = getWording(params);
   const text = buildPostText(draft);
   const attachmentCount = draft.attachments.length + draft.fragrances.length;
-  const hasContent = text !== '' || attachmentCount > 0;
+  // The SOTD toggle adds a tag to `text`, but is not a post by itself.
+  const hasContent = draft.text.trim() !== '' || attachmentCount > 0;
   const contentError = validatePostContent({text, attachmentCount});
   const removeFragrance = ({id}) =>
     updateDraft({
@@ -79,7 +80,7 @@ export default function ComposerScreen({navigation, route: {params = {}}}) {
             label="Post"
             isCompact
             isBusy={isSubmitting}
-            disabled={!isOnline || Boolean(contentError)}
+            disabled={!isOnline || !hasContent || Boolean(contentError)}
             onPress={submitDraft}
             style={styles.postButton}
           />

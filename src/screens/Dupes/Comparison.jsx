@@ -4,6 +4,7 @@ import {formatFragranceName} from '@spritzfolk/rules/fragrances';
 import {formatMoney} from '@spritzfolk/rules/money';
 import {StyleSheet, View} from 'react-native';
 
+import Figure from '../../components/Figure';
 import AccordChips from '../../components/fragrance/AccordChips';
 import {formatRetailPrice} from '../../components/fragrance/captions';
 import FragranceCard from '../../components/fragrance/FragranceCard';
@@ -35,19 +36,6 @@ function ComparedCard({fragrance, children, ...cardProps}) {
   );
 }
 
-function Figure({value, label, color}) {
-  return (
-    <View accessible style={[styles.column, styles.figure]}>
-      <Text variant="title" color={color}>
-        {value}
-      </Text>
-      <Text variant="caption" color="textSecondary">
-        {label}
-      </Text>
-    </View>
-  );
-}
-
 export default function Comparison({original, dupe}) {
   const {fragrance: alternative, isKnownAlternative, matchPct, savings} = dupe;
   const comparison = compareFragrances(original, alternative);
@@ -67,11 +55,19 @@ export default function Comparison({original, dupe}) {
       </View>
       {hasProFigures && (
         <View style={styles.columns}>
-          <Figure value={`${matchPct}%`} label="Match" color="primary" />
+          <Figure
+            value={`${matchPct}%`}
+            label="Match"
+            variant="title"
+            color="primary"
+            style={styles.figure}
+          />
           <Figure
             value={formatMoney(savings)}
             label={`Saved per ${SAVINGS_SIZE_ML} ml`}
+            variant="title"
             color="success"
+            style={styles.figure}
           />
         </View>
       )}
@@ -122,6 +118,7 @@ const styles = StyleSheet.create({
   columns: {flexDirection: 'row', gap: spacing.md},
   column: {flex: 1},
   figure: {
+    flex: 1,
     padding: spacing.md,
     borderWidth: 1,
     borderColor: colors.border,

@@ -1,15 +1,45 @@
+import {useNavigation} from '@react-navigation/native';
+import {GONE_STATUSES, isOwned} from '@spritzfolk/rules/bottles';
+import {useSelector} from 'react-redux';
+
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import QueryBoundary from '../../components/QueryBoundary';
 import Screen from '../../components/Screen';
 import {useAddToVault} from '../../hooks/useAddToVault';
+import {selectBottlesOfFragrance} from '../../store/vault/selectors';
 import Comparison, {ComparisonSkeleton} from './Comparison';
 import {useDupes} from './useDupes';
+
+/** Offers the wishlist, or opens the entry that the member already has. */
+function AlternativeButton({fragrance}) {
+  const navigation = useNavigation();
+  const addToVault = useAddToVault();
+  const bottle = useSelector(state =>
+    selectBottlesOfFragrance(state, fragrance.id).find(
+      ({status}) => !GONE_STATUSES.includes(status),
+    ),
+  );
+  return bottle ? (
+    <Button
+      label={
+        isOwned(bottle) ? 'See it in your Vault' : 'See it on your wishlist'
+      }
+      variant="secondary"
+      onPress={() => navigation.push('Bottle', {bottleId: bottle.id})}
+    />
+  ) : (
+    <Button
+      label="Add the alternative to my wishlist"
+      onPress={() => addToVault(fragrance, {status: 'wishlist'})}
+    />
+  );
+}
 
 export default function ComparisonScreen({navigation, route}) {
   const {fragranceId, dupeId} = route.params;
   const {originalQuery, dupesQuery} = useDupes(fragranceId);
-  const addToVault = useAddToVault();
+
   const dupe = dupesQuery.currentData?.items.find(
     ({fragrance}) => fragrance.id === dupeId,
   );
@@ -28,14 +58,7 @@ export default function ComparisonScreen({navigation, route}) {
     <Screen
       title="Comparison"
       isScrollable
-      footer={
-        dupe && (
-          <Button
-            label="Add the alternative to my wishlist"
-            onPress={() => addToVault(dupe.fragrance, {status: 'wishlist'})}
-          />
-        )
-      }>
+      footer={dupe && <AlternativeButton fragrance={dupe.fragrance} />}>
       <QueryBoundary query={originalQuery} skeleton={<ComparisonSkeleton />}>
         {original => (
           <QueryBoundary query={dupesQuery} skeleton={<ComparisonSkeleton />}>

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import Section from '../../components/Section';
 import Text from '../../components/Text';
+import {formatList} from '../../format';
 import {colors, radii, spacing} from '../../theme';
 
 const COMPARATIVES = {
@@ -24,15 +25,12 @@ function describeGap({dimension, gapPct}) {
   return gapPct > 0 ? COMPARATIVES[dimension] : `less ${adjective}`;
 }
 
-/** "Explorer is woodier, greener and less sweet." Hermes has no Intl.ListFormat. */
+/** "Explorer is woodier, greener and less sweet." */
 function describeGaps(alternative, gaps) {
   if (gaps.length === 0) {
     return 'Their scent profiles are nearly the same.';
   }
-  const phrases = gaps.map(describeGap);
-  const lastPhrase = phrases.pop();
-  const list = [phrases.join(', '), lastPhrase].filter(Boolean).join(' and ');
-  return `${formatFragranceName(alternative)} is ${list}.`;
+  return `${formatFragranceName(alternative)} is ${formatList(gaps.map(describeGap))}.`;
 }
 
 function UniqueTraits({fragrance, accords, notes}) {

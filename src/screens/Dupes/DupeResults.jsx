@@ -31,7 +31,7 @@ function ResultsHeader({original}) {
       />
       <Section
         title="Closest matches"
-        subtitle={`Up to about ${formatRetailPrice(original)}`}
+        subtitle={`Priced up to about ${formatRetailPrice(original)}`}
       />
     </View>
   );

@@ -36,13 +36,21 @@ export default function DupeSuggestions({onPick, onOpenPicker}) {
         skeleton={<RailSkeleton cardWidth={RAIL_CARD_WIDTH} />}>
         {({items}) => (
           <Section title="Luxury icons" hasGutter>
-            <FragranceRail fragrances={items} onPress={onPick} />
+            <FragranceRail
+              fragrances={items}
+              showsTier={false}
+              onPress={onPick}
+            />
           </Section>
         )}
       </QueryBoundary>
       {nicheQuery.data && (
         <Section title="Niche favourites" hasGutter>
-          <FragranceRail fragrances={nicheQuery.data.items} onPress={onPick} />
+          <FragranceRail
+            fragrances={nicheQuery.data.items}
+            showsTier={false}
+            onPress={onPick}
+          />
         </Section>
       )}
     </ScrollView>

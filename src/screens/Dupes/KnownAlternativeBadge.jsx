@@ -1,32 +1,12 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
-import Icon from '../../components/Icon';
-import Text from '../../components/Text';
-import {colors, radii, spacing} from '../../theme';
+import Badge from '../../components/Badge';
+import {spacing} from '../../theme';
 
 export default function KnownAlternativeBadge() {
-  return (
-    <View style={styles.badge}>
-      <Icon name="check" size={14} color="primary" />
-      <Text variant="caption" color="primary" style={styles.label}>
-        Known alternative
-      </Text>
-    </View>
-  );
+  return <Badge icon="check" label="Known alternative" style={styles.badge} />;
 }
 
 const styles = StyleSheet.create({
-  badge: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    alignSelf: 'flex-start',
-    gap: spacing.xs,
-    marginTop: spacing.xs,
-    paddingHorizontal: 6,
-    paddingVertical: 2,
-    borderRadius: radii.control,
-    backgroundColor: colors.primaryTint,
-  },
-  label: {flexShrink: 1},
+  badge: {alignSelf: 'flex-start', marginTop: spacing.xs},
 });

@@ -4,12 +4,11 @@ import {StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 
 import Button from '../../components/Button';
-import Icon from '../../components/Icon';
+import OptionRow from '../../components/OptionRow';
 import Screen from '../../components/Screen';
 import Text from '../../components/Text';
-import Touchable from '../../components/Touchable';
 import {signOut} from '../../store/session/thunks';
-import {MIN_TOUCH_SIZE, spacing} from '../../theme';
+import {spacing} from '../../theme';
 import IdentityFields from './IdentityFields';
 import {useProfileForm} from './useProfileForm';
 
@@ -41,21 +40,18 @@ export default function ProfileSetupScreen({navigation}) {
       isScrollable>
       <IdentityFields form={form} />
       <View>
-        <Touchable
+        <OptionRow
           role="checkbox"
-          aria-checked={acceptsPolicy}
+          label="I accept the community policy: be kind, and no sales or swaps."
+          isSelected={acceptsPolicy}
           onPress={() => setAcceptsPolicy(!acceptsPolicy)}
-          style={styles.checkbox}>
-          <Icon
-            name={acceptsPolicy ? 'checkbox-marked' : 'checkbox-blank-outline'}
-            color="primary"
-          />
-          <Text style={styles.checkboxLabel}>
-            I accept the community policy: be kind, and no sales or swaps.
-          </Text>
-        </Touchable>
+        />
         {policyError && !acceptsPolicy && (
-          <Text role="alert" variant="caption" color="danger">
+          <Text
+            role="alert"
+            variant="caption"
+            color="danger"
+            style={styles.policyError}>
             {policyError}
           </Text>
         )}
@@ -79,8 +75,7 @@ export default function ProfileSetupScreen({navigation}) {
 }
 
 const styles = StyleSheet.create({
-  checkbox: {minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', gap: spacing.md},
-  checkboxLabel: {flex: 1},
   deleteLink: {marginTop: 'auto'},
+  policyError: {marginLeft: 36, marginTop: spacing.xs},
   policyLink: {alignSelf: 'flex-start', marginLeft: 24},
 });

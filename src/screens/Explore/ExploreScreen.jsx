@@ -2,6 +2,7 @@ import {useScrollToTop} from '@react-navigation/native';
 import {useRef} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 
+import ErrorState from '../../components/ErrorState';
 import Icon from '../../components/Icon';
 import PullToRefresh from '../../components/PullToRefresh';
 import Screen from '../../components/Screen';
@@ -9,7 +10,10 @@ import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
 import {useRetryOnReconnect} from '../../hooks/useRetryOnReconnect';
-import {useGetTrendingQuery} from '../../queries/explore';
+import {
+  useGetTrendingQuery,
+  useListPopularFragrancesQuery,
+} from '../../queries/explore';
 import {useListSuggestedMembersQuery} from '../../queries/members';
 import {colors, radii, spacing} from '../../theme';
 import FeaturedTags from './FeaturedTags';
@@ -21,15 +25,19 @@ export default function ExploreScreen({navigation}) {
   const scrollRef = useRef(null);
   const trendingQuery = useGetTrendingQuery();
   const membersQuery = useListSuggestedMembersQuery();
+  const designerQuery = useListPopularFragrancesQuery('designer');
+  const nicheQuery = useListPopularFragrancesQuery('niche');
+  const cloneQuery = useListPopularFragrancesQuery('clone');
   useScrollToTop(scrollRef);
   useRefetchOnFocus(trendingQuery);
   useRetryOnReconnect(trendingQuery);
   useRetryOnReconnect(membersQuery);
   const refreshSections = () =>
-    Promise.all([
-      trendingQuery.refetch().unwrap(),
-      membersQuery.refetch().unwrap(),
-    ]);
+    Promise.all(
+      [trendingQuery, membersQuery, designerQuery, nicheQuery, cloneQuery].map(
+        query => query.refetch().unwrap(),
+      ),
+    );
 
   return (
     <Screen title="Explore">
@@ -49,12 +57,15 @@ export default function ExploreScreen({navigation}) {
           </Text>
         </Touchable>
         <FeaturedTags />
+        {trendingQuery.isError && !trendingQuery.data && (
+          <ErrorState error={trendingQuery.error} onRetry={refreshSections} />
+        )}
         <TrendingTags trends={trendingQuery.data?.tags} />
         <TrendingFragrances trends={trendingQuery.data?.fragrances} />
         <SuggestedMembers userIds={membersQuery.data?.items} />
-        <PopularFragrances tier="designer" title="Designer favourites" />
-        <PopularFragrances tier="niche" title="Niche worth knowing" />
-        <PopularFragrances tier="clone" title="Big on a budget" />
+        <PopularFragrances query={designerQuery} title="Designer favourites" />
+        <PopularFragrances query={nicheQuery} title="Niche worth knowing" />
+        <PopularFragrances query={cloneQuery} title="Big on a budget" />
       </ScrollView>
     </Screen>
   );

@@ -4,10 +4,8 @@ import FragranceRail, {
 import Section from '../../components/Section';
 import RailSkeleton from '../../components/skeleton/RailSkeleton';
 import {useRetryOnReconnect} from '../../hooks/useRetryOnReconnect';
-import {useListPopularFragrancesQuery} from '../../queries/explore';
 
-export default function PopularFragrances({tier, title}) {
-  const query = useListPopularFragrancesQuery(tier);
+export default function PopularFragrances({query, title}) {
   useRetryOnReconnect(query);
   if (query.isError) {
     return null;
@@ -15,7 +13,7 @@ export default function PopularFragrances({tier, title}) {
   return (
     <Section title={title} hasGutter>
       {query.data ? (
-        <FragranceRail fragrances={query.data.items} />
+        <FragranceRail fragrances={query.data.items} showsTier={false} />
       ) : (
         <RailSkeleton cardWidth={RAIL_CARD_WIDTH} />
       )}

@@ -5,6 +5,7 @@ import {useState} from 'react';
 import EmptyState from '../../components/EmptyState';
 import FragranceSearchResults from '../../components/fragrance/FragranceSearchResults';
 import {useOpenFragrance} from '../../components/fragrance/useOpenFragrance';
+import ListHeading from '../../components/ListHeading';
 import ListRow from '../../components/ListRow';
 import MemberList from '../../components/member/MemberList';
 import PagedList from '../../components/PagedList';
@@ -22,9 +23,13 @@ function PeopleResults({searchText}) {
   const suggestionsQuery = useListSuggestedMembersQuery(undefined, {
     skip: Boolean(searchText),
   });
+  const hasSuggestions = !searchText && suggestionsQuery.data?.items.length > 0;
   return (
     <MemberList
       query={searchText ? searchQuery : suggestionsQuery}
+      ListHeaderComponent={
+        hasSuggestions ? <ListHeading title="Collectors to follow" /> : null
+      }
       emptyState={
         <EmptyState
           icon="account-search-outline"

@@ -1,10 +1,10 @@
-import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import Avatar from '../../components/member/Avatar';
 import FollowButton from '../../components/member/FollowButton';
 import MemberName from '../../components/member/MemberName';
+import {useOpenMember} from '../../components/member/useOpenMember';
 import Rail from '../../components/Rail';
 import Section from '../../components/Section';
 import Text from '../../components/Text';
@@ -13,18 +13,14 @@ import {selectMember} from '../../store/entities/selectors';
 import {colors, radii, spacing} from '../../theme';
 
 function MemberCard({userId}) {
-  const navigation = useNavigation();
+  const openMember = useOpenMember();
   const member = useSelector(state => selectMember(state, userId));
   if (!member) {
     return null;
   }
   return (
     <View style={styles.card}>
-      <Touchable
-        onPress={() =>
-          navigation.push('Member', {userId, handle: member.handle})
-        }
-        style={styles.identity}>
+      <Touchable onPress={() => openMember(member)} style={styles.identity}>
         <Avatar member={member} size={56} />
         <MemberName member={member} variant="label" style={styles.name} />
         <Text variant="caption" color="textSecondary" numberOfLines={1}>

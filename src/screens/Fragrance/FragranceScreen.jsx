@@ -19,7 +19,7 @@ export default function FragranceScreen({navigation, route}) {
   const postsQuery = useListFragrancePostsInfiniteQuery(fragranceId);
   const shareLink = useShareLink();
   const fragrance = fragranceQuery.currentData;
-  const title = fragrance && formatFragranceName(fragrance);
+  const title = fragrance ? formatFragranceName(fragrance) : 'Fragrance';
   const openComposer = () => navigation.navigate('Composer', {fragrance});
 
   return (

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {formatSize, isOwned, STATUS_LABELS} from '@spritzfolk/rules/bottles';
+import {isOwned, STATUS_LABELS} from '@spritzfolk/rules/bottles';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
@@ -7,12 +7,29 @@ import ListRow from '../../components/ListRow';
 import {useAddToVault} from '../../hooks/useAddToVault';
 import {selectBottlesOfFragrance} from '../../store/vault/selectors';
 import {colors, radii, spacing} from '../../theme';
+import {describeContents} from '../Vault/captions';
 
 function describeBottle(bottle) {
-  const state = isOwned(bottle)
-    ? `${bottle.fillPct}% full`
-    : STATUS_LABELS[bottle.status];
-  return `${formatSize(bottle.sizeMl)} · ${state}`;
+  const contents = describeContents(bottle);
+  if (isOwned(bottle)) {
+    return {
+      icon: 'check-circle-outline',
+      label: 'In your Vault',
+      description: `${contents} full`,
+    };
+  }
+  if (bottle.status === 'wishlist') {
+    return {
+      icon: 'star-outline',
+      label: 'On your wishlist',
+      description: contents,
+    };
+  }
+  return {
+    icon: 'archive-outline',
+    label: 'You had this',
+    description: `${contents} · ${STATUS_LABELS[bottle.status]}`,
+  };
 }
 
 /** The member's bottles of `fragrance`, or the way to the wishlist if there are none. */
@@ -28,9 +45,7 @@ export default function VaultStatus({fragrance}) {
       {bottles.map(bottle => (
         <ListRow
           key={bottle.id}
-          icon="check-circle-outline"
-          label="In your Vault"
-          description={describeBottle(bottle)}
+          {...describeBottle(bottle)}
           onPress={() => navigation.push('Bottle', {bottleId: bottle.id})}
         />
       ))}

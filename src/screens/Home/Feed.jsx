@@ -18,6 +18,7 @@ const EMPTY_STATES = {
     icon: 'scent',
     title: 'Nothing new in the last three days',
     message: 'Start things off with what you’re wearing today.',
+    isPostingFirst: true,
   },
   [FOLLOWING_FEED]: {
     icon: 'account-multiple-plus-outline',
@@ -25,19 +26,23 @@ const EMPTY_STATES = {
   },
 };
 
-function FeedPrompt(props) {
+function FeedPrompt({isPostingFirst, ...props}) {
   const navigation = useNavigation();
+  const exploreAction = {
+    label: 'Go to Explore',
+    role: 'link',
+    onPress: () => navigation.navigate('Explore'),
+  };
+  const postAction = {
+    label: 'Post your scent of the day',
+    onPress: () => navigation.navigate('Composer', {isSotd: true}),
+  };
   return (
     <EmptyState {...props}>
+      <Button {...(isPostingFirst ? postAction : exploreAction)} />
       <Button
-        label="Go to Explore"
-        role="link"
-        onPress={() => navigation.navigate('Explore')}
-      />
-      <Button
-        label="Post your scent of the day"
         variant="text"
-        onPress={() => navigation.navigate('Composer', {isSotd: true})}
+        {...(isPostingFirst ? exploreAction : postAction)}
       />
     </EmptyState>
   );

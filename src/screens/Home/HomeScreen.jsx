@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {FAB} from 'react-native-paper';
 
@@ -15,19 +15,30 @@ const TABS = [
   {key: FOLLOWING_FEED, label: 'Following'},
 ];
 
-export default function HomeScreen({navigation}) {
+const COMPOSE_BUTTON_SIZE = 56;
+
+/** Params: `{hasNewPost?}`. It selects For you, since Following omits one's own posts. */
+export default function HomeScreen({navigation, route: {params}}) {
   const {Pager} = useDevice();
   const pagerRef = useRef(null);
   const [selectedFeed, setSelectedFeed] = useState(FOR_YOU_FEED);
 
-  function selectFeed(feedName) {
+  const selectFeed = useCallback(feedName => {
     setSelectedFeed(feedName);
     pagerRef.current.setPage(TABS.findIndex(tab => tab.key === feedName));
-  }
+  }, []);
+
+  useEffect(() => {
+    if (params?.hasNewPost) {
+      selectFeed(FOR_YOU_FEED);
+      navigation.setParams({hasNewPost: undefined});
+    }
+  }, [navigation, params?.hasNewPost, selectFeed]);
 
   return (
     <Screen
       title="Spritzfolk"
+      toastOffset={COMPOSE_BUTTON_SIZE + spacing.gutter}
       actions={
         <IconButton
           icon="magnify"

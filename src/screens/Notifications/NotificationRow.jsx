@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 
 import Icon from '../../components/Icon';
 import Avatar from '../../components/member/Avatar';
+import {useOpenMember} from '../../components/member/useOpenMember';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import {formatAge} from '../../format';
@@ -18,11 +19,10 @@ const ICONS = {
 
 function NotificationRow({notification}) {
   const navigation = useNavigation();
+  const openMember = useOpenMember();
   const {type, actor, postId, postText, read, updatedAt} = notification;
   const openSubject = () =>
-    postId
-      ? navigation.push('Post', {postId})
-      : navigation.push('Member', {userId: actor.id, handle: actor.handle});
+    postId ? navigation.push('Post', {postId}) : openMember(actor);
 
   return (
     <Touchable

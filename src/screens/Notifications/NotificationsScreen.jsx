@@ -1,5 +1,5 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useEffect} from 'react';
+import {useIsFocused, useScrollToTop} from '@react-navigation/native';
+import {useEffect, useRef} from 'react';
 
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
@@ -37,12 +37,15 @@ function useMarkReadWhileFocused(notifications = []) {
 
 export default function NotificationsScreen({navigation}) {
   const query = useListNotificationsInfiniteQuery();
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
   useRefetchOnFocus(query);
   useMarkReadWhileFocused(useListItems(query));
 
   return (
     <Screen title="Notifications">
       <PagedList
+        ref={listRef}
         query={query}
         renderItem={renderNotification}
         skeleton={<RowSkeleton />}

@@ -1,10 +1,9 @@
 import {computeYearlySavingsPct} from '@spritzfolk/rules/pro';
 import {StyleSheet, View} from 'react-native';
 
-import Icon from '../../components/Icon';
+import OptionRow from '../../components/OptionRow';
 import Skeleton, {SkeletonBlock} from '../../components/skeleton/Skeleton';
 import Text from '../../components/Text';
-import Touchable from '../../components/Touchable';
 import {capitalize} from '../../format';
 import {colors, radii, spacing} from '../../theme';
 import {PERIOD_NAMES} from './planText';
@@ -14,16 +13,12 @@ const OPTION_HEIGHT = 68;
 function PlanOption({plan, savingsPct = 0, selectedId, disabled, onSelect}) {
   const isSelected = plan.id === selectedId;
   return (
-    <Touchable
+    <OptionRow
       role="radio"
-      aria-checked={isSelected}
+      isSelected={isSelected}
       disabled={disabled}
       onPress={() => onSelect(plan.id)}
       style={[styles.option, isSelected && styles.selected]}>
-      <Icon
-        name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
-        color={isSelected ? 'primary' : 'textSecondary'}
-      />
       <View style={styles.description}>
         <View style={styles.name}>
           <Text variant="bodyBold">{capitalize(plan.id)}</Text>
@@ -45,7 +40,7 @@ function PlanOption({plan, savingsPct = 0, selectedId, disabled, onSelect}) {
           a {PERIOD_NAMES[plan.id]}
         </Text>
       </View>
-    </Touchable>
+    </OptionRow>
   );
 }
 
@@ -74,8 +69,6 @@ const styles = StyleSheet.create({
   picker: {gap: spacing.sm},
   option: {
     minHeight: OPTION_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,

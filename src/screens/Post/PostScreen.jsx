@@ -4,6 +4,7 @@ import {useSelector} from 'react-redux';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import ErrorState from '../../components/ErrorState';
+import ListHeading from '../../components/ListHeading';
 import PostCard from '../../components/post/PostCard';
 import PostList from '../../components/post/PostList';
 import UnavailablePost from '../../components/post/UnavailablePost';
@@ -28,20 +29,31 @@ function ThreadHeader({post}) {
     <>
       {post.replyToId && <ThreadParents postId={post.id} />}
       <PostCard postId={post.id} isSubject />
-      {post.replyCount > 0 && (
-        <Text
-          role="heading"
-          variant="eyebrow"
-          color="textSecondary"
-          style={styles.repliesHeading}>
-          Replies
-        </Text>
-      )}
+      {post.replyCount > 0 && <ListHeading title="Replies" />}
     </>
   );
 }
 
-function Thread({postId, post}) {
+function NoReplies({post}) {
+  if (!post) {
+    return (
+      <Text color="textSecondary" align="center" style={styles.stub}>
+        It may have been removed.
+      </Text>
+    );
+  }
+  return (
+    post.state === 'visible' && (
+      <EmptyState
+        icon="comment-outline"
+        title="No replies yet"
+        message="Be the first to weigh in."
+      />
+    )
+  );
+}
+
+function Thread({postId, post, onRefresh}) {
   const repliesQuery = useListRepliesInfiniteQuery(postId);
   return (
     <PostList
@@ -49,15 +61,8 @@ function Thread({postId, post}) {
       isInThread
       ListHeaderComponent={<ThreadHeader post={post} />}
       skeleton={<RowSkeleton count={2} />}
-      emptyState={
-        post?.state === 'visible' && (
-          <EmptyState
-            icon="comment-outline"
-            title="No replies yet"
-            message="Be the first to weigh in."
-          />
-        )
-      }
+      emptyState={<NoReplies post={post} />}
+      onRefresh={onRefresh}
     />
   );
 }
@@ -69,7 +74,14 @@ function PostScreenBody({postId, post, query}) {
   if (!post && query.isError && query.error.status !== 404) {
     return <ErrorState error={query.error} onRetry={query.refetch} />;
   }
-  return <Thread key={postId} postId={post?.id ?? postId} post={post} />;
+  return (
+    <Thread
+      key={postId}
+      postId={post?.id ?? postId}
+      post={post}
+      onRefresh={query.refetch}
+    />
+  );
 }
 
 export default function PostScreen({navigation, route}) {
@@ -93,8 +105,4 @@ export default function PostScreen({navigation, route}) {
 
 const styles = StyleSheet.create({
   stub: {margin: spacing.gutter},
-  repliesHeading: {
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.gutter,
-  },
 });

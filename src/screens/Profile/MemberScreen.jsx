@@ -33,7 +33,12 @@ export default function MemberScreen({route}) {
   }
   return (
     <Screen title="Profile" actions={!isOwn && <MemberMenu member={member} />}>
-      <ProfileTimeline key={member.id} member={member} isOwn={isOwn} />
+      <ProfileTimeline
+        key={member.id}
+        member={member}
+        isOwn={isOwn}
+        onRefresh={query.refetch}
+      />
     </Screen>
   );
 }

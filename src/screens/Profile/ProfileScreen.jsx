@@ -1,5 +1,5 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback} from 'react';
+import {useFocusEffect, useScrollToTop} from '@react-navigation/native';
+import {useCallback, useRef} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
 import IconButton from '../../components/IconButton';
@@ -11,11 +11,12 @@ import ProfileTimeline from './ProfileTimeline';
 export default function ProfileScreen({navigation}) {
   const dispatch = useDispatch();
   const account = useSelector(selectAccount);
-  useFocusEffect(
-    useCallback(() => {
-      dispatch(accountRefreshRequested());
-    }, [dispatch]),
-  );
+  const listRef = useRef(null);
+  const refreshAccount = useCallback(() => {
+    dispatch(accountRefreshRequested());
+  }, [dispatch]);
+  useFocusEffect(refreshAccount);
+  useScrollToTop(listRef);
 
   return (
     <Screen
@@ -27,7 +28,12 @@ export default function ProfileScreen({navigation}) {
           onPress={() => navigation.navigate('Settings')}
         />
       }>
-      <ProfileTimeline member={account} isOwn />
+      <ProfileTimeline
+        ref={listRef}
+        member={account}
+        isOwn
+        onRefresh={refreshAccount}
+      />
     </Screen>
   );
 }

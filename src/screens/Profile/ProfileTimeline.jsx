@@ -28,7 +28,7 @@ const EMPTY_STATES = {
   },
 };
 
-export default function ProfileTimeline({member, isOwn}) {
+export default function ProfileTimeline({member, isOwn, ...listProps}) {
   const navigation = useNavigation();
   const [tabKey, setTabKey] = useState('posts');
   const queries = {
@@ -66,6 +66,7 @@ export default function ProfileTimeline({member, isOwn}) {
           )}
         </EmptyState>
       }
+      {...listProps}
     />
   );
 }

@@ -1,15 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
 
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
-import FragrancePicker from '../../components/fragrance/FragrancePicker';
-import {useAddToVault} from '../../hooks/useAddToVault';
+import AddBottleButton from '../Vault/shelf/AddBottleButton';
 
 export default function EmptyProfile({hasBottles}) {
   const navigation = useNavigation();
-  const addToVault = useAddToVault();
-  const [isPicking, setIsPicking] = useState(false);
+
   return (
     <EmptyState
       icon="dna"
@@ -19,18 +16,12 @@ export default function EmptyProfile({hasBottles}) {
           ? 'Your private fragrances count once you give them accords.'
           : 'What you own and wear most shapes it, across ten dimensions.'
       }>
-      <Button label="Add a bottle" onPress={() => setIsPicking(true)} />
+      <AddBottleButton label="Add a bottle" variant="primary" status="owned" />
       <Button
         label="Import a spreadsheet"
         variant="text"
         onPress={() => navigation.navigate('VaultImport')}
       />
-      {isPicking && (
-        <FragrancePicker
-          onPick={addToVault}
-          onClose={() => setIsPicking(false)}
-        />
-      )}
     </EmptyState>
   );
 }

@@ -43,7 +43,9 @@ function MatchRail({matches}) {
 function HomeScentMatches({profile}) {
   const query = useListHomeScentMatchesQuery(profile);
   return (
-    <QueryBoundary query={query} skeleton={<RailSkeleton />}>
+    <QueryBoundary
+      query={query}
+      skeleton={<RailSkeleton cardWidth={RAIL_CARD_WIDTH} />}>
       {({items}) => <MatchRail matches={items} />}
     </QueryBoundary>
   );

@@ -5,27 +5,15 @@ import {
 } from '@spritzfolk/rules/scentProfile';
 import {StyleSheet, View} from 'react-native';
 
+import Figure from '../../components/Figure';
 import Notice from '../../components/Notice';
 import RadarChart from '../../components/RadarChart';
 import Text from '../../components/Text';
-import {capitalize, pluralize} from '../../format';
+import {capitalize, formatQuantity} from '../../format';
 import {colors, dimensionColors, radii, spacing} from '../../theme';
 import {describeDimensions} from './descriptions';
 
 const HEADLINE_DIMENSION_COUNT = 3;
-
-function DimensionFigure({name, value}) {
-  return (
-    <View
-      accessible
-      style={[styles.figure, {borderTopColor: dimensionColors[name]}]}>
-      <Text variant="figure">{Math.round(100 * value)}</Text>
-      <Text variant="caption" color="textSecondary">
-        {name}
-      </Text>
-    </View>
-  );
-}
 
 export default function ProfileSummary({bottles, profile}) {
   const topDimensions = findTopDimensions(profile).filter(
@@ -47,22 +35,26 @@ export default function ProfileSummary({bottles, profile}) {
           )}
         </Text>
         <Text variant="detail" color="textSecondary">
-          {`From ${includedCount} ${pluralize(includedCount, 'bottle')}. What you wore in the last ${RECENT_WEAR_DAYS} days counts for more.`}
+          {`From ${formatQuantity(includedCount, 'bottle')}. What you wore in the last ${RECENT_WEAR_DAYS} days counts for more.`}
         </Text>
       </View>
       <RadarChart series={[{label: 'Your profile', dims: profile}]} />
       <View style={styles.figures}>
         {topDimensions.map(index => (
-          <DimensionFigure
+          <Figure
             key={index}
-            name={DIMENSIONS[index]}
-            value={profile[index]}
+            label={DIMENSIONS[index]}
+            value={Math.round(100 * profile[index])}
+            style={[
+              styles.figure,
+              {borderTopColor: dimensionColors[DIMENSIONS[index]]},
+            ]}
           />
         ))}
       </View>
       {excludedCount > 0 && (
         <Notice
-          message={`${excludedCount} ${pluralize(excludedCount, 'bottle is', 'bottles are')} left out: a private fragrance counts once you give it accords.`}
+          message={`${formatQuantity(excludedCount, 'bottle is', 'bottles are')} left out: a private fragrance counts once you give it accords.`}
         />
       )}
     </View>

@@ -51,7 +51,9 @@ export default function ScentDnaScreen() {
             weightedFragrances={weightedFragrances}
           />
         ) : (
-          <EmptyProfile hasBottles={bottles.length > 0} />
+          <ScrollView>
+            <EmptyProfile hasBottles={bottles.length > 0} />
+          </ScrollView>
         )}
       </VaultBoundary>
     </Screen>

@@ -1,14 +1,10 @@
 import {DIMENSIONS} from '@spritzfolk/rules/dimensions';
 
-function joinWords(words) {
-  return words.length > 1
-    ? `${words.slice(0, -1).join(', ')} and ${words.at(-1)}`
-    : words[0];
-}
+import {formatList} from '../../format';
 
 /** "warm, woody and sweet" */
 export function describeDimensions(dimensionIndexes) {
-  return joinWords(
+  return formatList(
     dimensionIndexes.map(index => DIMENSIONS[index].toLowerCase()),
   );
 }
@@ -30,7 +26,7 @@ export function describeIdea({fragrances, coveredDimensions, sharedAccords}) {
   const [first, second] = fragrances;
   const overlap =
     sharedAccords.length > 0
-      ? `Shared: ${joinWords(sharedAccords)}`
+      ? `Shared: ${formatList(sharedAccords)}`
       : 'No accords in common';
   return `${describeContribution(first, second, coveredDimensions)}. ${describeContribution(second, first, coveredDimensions)}. ${overlap}.`;
 }

@@ -4,6 +4,7 @@ import {MemberRow} from '../../components/member/MemberList';
 import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
 import RowSkeleton from '../../components/skeleton/RowSkeleton';
+import {useToast} from '../../hooks/useToast';
 import {
   useListBlockedMembersInfiniteQuery,
   useUnblockMemberMutation,
@@ -12,6 +13,12 @@ import {
 export default function BlockedMembersScreen() {
   const query = useListBlockedMembersInfiniteQuery();
   const [unblockMember] = useUnblockMemberMutation();
+  const showToast = useToast();
+
+  async function handleUnblock({id, handle}) {
+    await unblockMember(id).unwrap();
+    showToast(`Unblocked @${handle}`);
+  }
 
   return (
     <Screen title="Blocked members">
@@ -24,7 +31,7 @@ export default function BlockedMembersScreen() {
               aria-label={`Unblock @${member.handle}`}
               variant="secondary"
               isCompact
-              onPress={() => unblockMember(member.id).unwrap()}
+              onPress={() => handleUnblock(member)}
             />
           </MemberRow>
         )}

@@ -1,23 +1,12 @@
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
-import Text from '../../components/Text';
-import {spacing} from '../../theme';
+import ListHeading from '../../components/ListHeading';
 
 export default function SettingsGroup({title, children}) {
   return (
     <View>
-      <Text
-        role="heading"
-        variant="eyebrow"
-        color="textSecondary"
-        style={styles.title}>
-        {title}
-      </Text>
+      <ListHeading title={title} />
       {children}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  title: {paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs},
-});

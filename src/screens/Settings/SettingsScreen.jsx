@@ -5,6 +5,7 @@ import {useSelector} from 'react-redux';
 import ListRow from '../../components/ListRow';
 import Screen from '../../components/Screen';
 import {selectAccount} from '../../store/session/slice';
+import {spacing} from '../../theme';
 import NotificationSettings from './NotificationSettings';
 import ProSettings from './ProSettings';
 import SettingsGroup from './SettingsGroup';
@@ -62,5 +63,5 @@ export default function SettingsScreen({navigation}) {
 }
 
 const styles = StyleSheet.create({
-  content: {paddingHorizontal: 0},
+  content: {gap: spacing.xs, paddingHorizontal: 0, paddingTop: 0},
 });

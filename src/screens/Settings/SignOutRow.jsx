@@ -10,7 +10,7 @@ import {selectUnsyncedCount} from '../../store/vault/selectors';
 
 function describeSignOut(unsyncedCount) {
   if (unsyncedCount === 0) {
-    return 'Drafts on this phone will be removed.';
+    return 'Your drafts stay on this phone for when you next sign in.';
   }
   const subject = pluralize(unsyncedCount, 'change hasn’t', 'changes haven’t');
   return `${unsyncedCount} Vault ${subject} synced yet. Your changes and drafts stay on this phone, and sync when you next sign in here.`;

@@ -1,5 +1,6 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
+import {FORMAT_LABELS} from '@spritzfolk/rules/bottles';
 import {memo, useEffect, useRef} from 'react';
 import {useSelector} from 'react-redux';
 
@@ -54,6 +55,7 @@ function BottlePage({bottleId}) {
   }
   return (
     <Screen
+      title={FORMAT_LABELS[bottle.format]}
       actions={<BottleActions bottle={bottle} />}
       footer={<BottleActionBar bottle={bottle} today={today} />}>
       <FlashList

@@ -2,9 +2,9 @@ import {formatFragranceName} from '@spritzfolk/rules/fragrances';
 import {useDispatch} from 'react-redux';
 
 import ConfirmDialog from '../../components/ConfirmDialog';
+import {formatQuantity} from '../../format';
 import {useToast} from '../../hooks/useToast';
 import {deleteBottle} from '../../store/vault/actions';
-import {formatQuantity} from './captions';
 
 export default function DeleteBottleDialog({bottle, onDeleted, onClose}) {
   const dispatch = useDispatch();

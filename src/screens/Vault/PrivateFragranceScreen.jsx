@@ -1,21 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import {ACCORDS} from '@spritzfolk/rules/accords';
-import {
-  CONCENTRATIONS,
-  describeVariant,
-  KINDS,
-} from '@spritzfolk/rules/fragrances';
 import {useEffect, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useDispatch, useStore} from 'react-redux';
 
 import Button from '../../components/Button';
-import {
-  MultipleChoiceField,
-  SingleChoiceField,
-} from '../../components/ChoiceFields';
+import {MultipleChoiceField} from '../../components/ChoiceFields';
 import DiscardChangesGuard from '../../components/DiscardChangesGuard';
 import {formatScentList} from '../../components/fragrance/captions';
+import FragranceIdentityFields from '../../components/fragrance/FragranceIdentityFields';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import SwitchRow from '../../components/SwitchRow';
@@ -34,44 +27,11 @@ import {
   PRICED_SIZE_ML,
 } from './editor/privateFragranceForm';
 
-const KIND_OPTIONS = KINDS.map(kind => [
-  kind,
-  describeVariant({kind}) ?? 'Fragrance',
-]);
-const CONCENTRATION_OPTIONS = [...CONCENTRATIONS, null].map(concentration => [
-  concentration,
-  concentration ?? 'Not sure',
-]);
-
-function FragranceFields({form: {values, errors, setValue, getInputProps}}) {
+function FragranceFields({form}) {
+  const {values, errors, setValue, getInputProps} = form;
   return (
     <>
-      <TextField
-        label="Name"
-        autoCapitalize="words"
-        autoCorrect={false}
-        {...getInputProps('name')}
-      />
-      <TextField
-        label="House"
-        autoCapitalize="words"
-        autoCorrect={false}
-        {...getInputProps('house')}
-      />
-      <SingleChoiceField
-        label="Kind"
-        options={KIND_OPTIONS}
-        value={values.kind}
-        onChange={kind => setValue('kind', kind)}
-      />
-      {values.kind === 'fragrance' && (
-        <SingleChoiceField
-          label="Concentration"
-          options={CONCENTRATION_OPTIONS}
-          value={values.concentration}
-          onChange={concentration => setValue('concentration', concentration)}
-        />
-      )}
+      <FragranceIdentityFields form={form} />
       <TextField
         label={`Retail price per ${PRICED_SIZE_ML} ml (USD)`}
         hint="Without a price it stays out of your total."

@@ -10,10 +10,10 @@ import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import Text from '../../components/Text';
+import {formatQuantity} from '../../format';
 import {selectPendingWrites} from '../../store/vault/selectors';
 import {rejectedWritesRetried, writesDiscarded} from '../../store/vault/slice';
 import {colors, spacing} from '../../theme';
-import {formatQuantity} from './captions';
 import {selectRejectedChanges} from './rejectedChanges';
 
 function ChangeRow({change, onDiscard}) {

@@ -4,7 +4,7 @@ import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import SearchHeader from '../../components/SearchHeader';
 import ExportSheet from '../VaultImport/ExportSheet';
-import {useSyncWhileFocused} from './hooks';
+import {useAndroidBack, useSyncWhileFocused} from './hooks';
 import Shelf from './shelf/Shelf';
 import {DEFAULT_VIEW} from './shelf/shelfView';
 import SyncStatusBar from './shelf/SyncStatusBar';
@@ -28,10 +28,11 @@ export default function VaultScreen() {
     [],
   );
 
-  function closeSearch() {
+  const closeSearch = useCallback(() => {
     setIsSearching(false);
     setSearchText('');
-  }
+  }, []);
+  useAndroidBack(isSearching, closeSearch);
 
   const searchHeader = (
     <SearchHeader

@@ -8,13 +8,9 @@ import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {format} from 'date-fns/format';
 import {parseISO} from 'date-fns/parseISO';
 
-import {formatDate, pluralize} from '../../format';
+import {formatDate} from '../../format';
 
 const MAX_RELATIVE_DAYS = 30;
-
-export function formatQuantity(count, noun) {
-  return `${count} ${pluralize(count, noun)}`;
-}
 
 /** `parseISO` reads a bare date in the local zone, so the day never shifts. */
 export function formatDay(date) {

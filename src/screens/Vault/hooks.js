@@ -1,7 +1,7 @@
 import {useFocusEffect, useNavigation} from '@react-navigation/native';
 import {formatLocalDate} from '@spritzfolk/rules/wears';
 import {useCallback, useSyncExternalStore} from 'react';
-import {AppState} from 'react-native';
+import {AppState, BackHandler, Platform} from 'react-native';
 import {useDispatch} from 'react-redux';
 
 import {syncRequested} from '../../store/vault/actions';
@@ -44,4 +44,22 @@ export function useComposeSotd() {
       isSotd: true,
       fragrance: fragrance.isPrivate ? undefined : fragrance,
     });
+}
+
+/** While `isEnabled`, Android's back button calls `onBack` instead of leaving the tab. */
+export function useAndroidBack(isEnabled, onBack) {
+  useFocusEffect(
+    useCallback(() => {
+      if (isEnabled && Platform.OS === 'android') {
+        const subscription = BackHandler.addEventListener(
+          'hardwareBackPress',
+          () => {
+            onBack();
+            return true;
+          },
+        );
+        return () => subscription.remove();
+      }
+    }, [isEnabled, onBack]),
+  );
 }

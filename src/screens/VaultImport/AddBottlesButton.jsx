@@ -3,10 +3,9 @@ import {useDispatch} from 'react-redux';
 
 import Button from '../../components/Button';
 import ConfirmDialog from '../../components/ConfirmDialog';
-import {pluralize} from '../../format';
+import {formatQuantity, pluralize} from '../../format';
 import {useToast} from '../../hooks/useToast';
 import {addBottles} from '../../store/vault/actions';
-import {formatQuantity} from '../Vault/captions';
 import {convertToBottle} from './drafts';
 
 function describeOmissions({undecidedCount, overLimitDrafts}) {

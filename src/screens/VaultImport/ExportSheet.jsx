@@ -4,9 +4,9 @@ import {useSelector} from 'react-redux';
 
 import ActionSheet from '../../components/ActionSheet';
 import {useDevice} from '../../device/DeviceContext';
+import {formatQuantity} from '../../format';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {selectBottles} from '../../store/vault/selectors';
-import {formatQuantity} from '../Vault/captions';
 
 /** Makes the files on the phone, so that it works offline. */
 export default function ExportSheet({onClose}) {

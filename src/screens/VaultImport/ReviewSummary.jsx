@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import Text from '../../components/Text';
-import {pluralize} from '../../format';
+import {formatQuantity, pluralize} from '../../format';
 import {spacing} from '../../theme';
 import CurrencyChip from './CurrencyChip';
 import FreeLimitNotice from './FreeLimitNotice';
@@ -30,7 +30,7 @@ export default function ReviewSummary({
         </Text>
         <Text variant="detail" color="textSecondary" aria-live="polite">
           {undecidedCount > 0 &&
-            `${undecidedCount} ${pluralize(undecidedCount, 'needs', 'need')} your choice. `}
+            `${formatQuantity(undecidedCount, 'needs', 'need')} your choice. `}
           Nothing is saved yet.
         </Text>
       </View>

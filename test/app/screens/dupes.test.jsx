@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {createError} from '../../fakeApi/errors';
+import {addBottle} from '../../support/vault';
 import {fakeApi, renderApp, tapButton} from '../support/renderApp';
 
 const RESULTS_PATH = 'dupes/creed-aventus-edp';
@@ -104,4 +105,15 @@ test('a link to an unlisted comparison leads to the results', async () => {
   await renderAt(`${RESULTS_PATH}/lattafa-khamrah-edp`);
   await tapButton('See the closest matches');
   expect(await screen.findByText('Explorer EDP')).toBeOnTheScreen();
+});
+
+test('a comparison opens an alternative that is already on the wishlist', async () => {
+  const member = await fakeApi.createMember();
+  await addBottle(member, {
+    fragranceId: 'armaf-club-de-nuit-intense-man-edt',
+    status: 'wishlist',
+  });
+  await renderApp(member, COMPARISON_PATH);
+  await tapButton('See it on your wishlist');
+  expect(await screen.findByText('I own this now')).toBeOnTheScreen();
 });

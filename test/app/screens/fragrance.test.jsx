@@ -84,3 +84,9 @@ test('an unknown fragrance says that it may have been removed', async () => {
     await screen.findByText('It may have been removed.'),
   ).toBeOnTheScreen();
 });
+
+test('a wishlist entry is not described as owned', async () => {
+  await addBottle(member, {status: 'wishlist'});
+  await renderApp(member, AVENTUS_PATH);
+  expect(await screen.findByText('On your wishlist')).toBeOnTheScreen();
+});

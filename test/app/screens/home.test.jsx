@@ -1,7 +1,13 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
 import {createError} from '../../fakeApi/errors';
-import {fakeApi, renderApp, tap, tapButton} from '../support/renderApp';
+import {
+  fakeApi,
+  fillField,
+  renderApp,
+  tap,
+  tapButton,
+} from '../support/renderApp';
 
 let author, reader, post;
 
@@ -55,4 +61,37 @@ test('taps during a like request collapse into one further request', async () =>
       `DELETE /posts/${post.id}/like`,
     ]),
   );
+});
+
+test('posting from Following switches to For you', async () => {
+  await renderApp(reader);
+  await tap('tab', 'Following');
+  await tapButton('New post');
+  await fillField('Post text', 'Vetiver weather');
+  await tapButton(/^Post$/);
+  expect(
+    await screen.findByRole('tab', {name: 'For you', selected: true}),
+  ).toBeOnTheScreen();
+});
+
+test('the SOTD toggle alone cannot be posted', async () => {
+  await renderApp(reader);
+  await tapButton('New post');
+  await tap('checkbox', 'SOTD');
+  await screen.findByRole('checkbox', {name: 'SOTD', checked: true});
+  expect(screen.getByRole('button', {name: /^Post$/})).toBeDisabled();
+});
+
+test('Explore loads on a retry after a server error', async () => {
+  let isUnavailable = true;
+  fakeApi.intercept(requestLine => {
+    if (isUnavailable && /trending|suggested/.test(requestLine)) {
+      throw createError(503, 'unavailable', 'Try again in a moment.');
+    }
+  });
+  await renderApp(reader, 'explore');
+  await screen.findByText('That didn’t load');
+  isUnavailable = false;
+  await tapButton('Try again');
+  expect(await screen.findByText('Collectors to follow')).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import {ACCORDS} from '@spritzfolk/rules/accords';
-import {CONCENTRATIONS, KINDS, TIERS} from '@spritzfolk/rules/fragrances';
+import {TIERS} from '@spritzfolk/rules/fragrances';
 import {POPULARITY_LABELS} from '@spritzfolk/rules/libraryEntries';
 
 import {
@@ -7,15 +7,15 @@ import {
   SingleChoiceField,
 } from '../../../components/ChoiceFields';
 import {formatScentList} from '../../../components/fragrance/captions';
+import FragranceIdentityFields from '../../../components/fragrance/FragranceIdentityFields';
 import TextField from '../../../components/TextField';
 import {capitalize} from '../../../format';
 import OriginalsField from './OriginalsField';
 
-function createOptions(values) {
-  return values.map(value => [value, capitalize(value ?? 'none')]);
-}
+const TIER_OPTIONS = TIERS.map(tier => [tier, capitalize(tier)]);
 
-export default function EntryFields({form: {values, setValue, getInputProps}}) {
+export default function EntryFields({form}) {
+  const {values, setValue, getInputProps} = form;
   const isWearable = values.kind === 'fragrance';
   const getChoiceProps = name => ({
     value: values[name],
@@ -25,33 +25,10 @@ export default function EntryFields({form: {values, setValue, getInputProps}}) {
 
   return (
     <>
-      <TextField
-        label="Name"
-        autoCapitalize="words"
-        autoCorrect={false}
-        {...getInputProps('name')}
-      />
-      <TextField
-        label="House"
-        autoCapitalize="words"
-        autoCorrect={false}
-        {...getInputProps('house')}
-      />
-      <SingleChoiceField
-        label="Kind"
-        options={createOptions(KINDS)}
-        {...getChoiceProps('kind')}
-      />
-      {isWearable && (
-        <SingleChoiceField
-          label="Concentration"
-          options={createOptions([...CONCENTRATIONS, null])}
-          {...getChoiceProps('concentration')}
-        />
-      )}
+      <FragranceIdentityFields form={form} />
       <SingleChoiceField
         label="Tier"
-        options={createOptions(TIERS)}
+        options={TIER_OPTIONS}
         {...getChoiceProps('tier')}
       />
       <TextField label="Year" inputMode="numeric" {...getInputProps('year')} />

@@ -1,9 +1,9 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 
 import ConfirmDialog from '../../../components/ConfirmDialog';
 import ListRow from '../../../components/ListRow';
+import {useOpenMember} from '../../../components/member/useOpenMember';
 import QueryBoundary from '../../../components/QueryBoundary';
 import Screen from '../../../components/Screen';
 import Section from '../../../components/Section';
@@ -75,8 +75,8 @@ function SuspensionRow({member}) {
 }
 
 function MemberControls({member}) {
-  const navigation = useNavigation();
-  const {id: userId, handle, isSuspended} = member;
+  const openMember = useOpenMember();
+  const {isSuspended} = member;
   return (
     <>
       <MemberSummary member={member} />
@@ -84,7 +84,7 @@ function MemberControls({member}) {
         <ListRow
           label="View profile"
           icon="account-outline"
-          onPress={() => navigation.push('Member', {userId, handle})}
+          onPress={() => openMember(member)}
         />
       )}
       <OfficialFlagRow member={member} />

@@ -5,7 +5,7 @@ import EmptyState from '../../../components/EmptyState';
 import PagedList from '../../../components/PagedList';
 import HidePostSheet from '../../../components/post/HidePostSheet';
 import PostSkeleton from '../../../components/skeleton/PostSkeleton';
-import {formatAge, pluralize} from '../../../format';
+import {formatAge, formatQuantity} from '../../../format';
 import {useToast} from '../../../hooks/useToast';
 import {
   useDismissReportsMutation,
@@ -19,7 +19,7 @@ function summarizeGroup({post, reasons, createdAt}) {
   const postKind = post?.replyToId ? 'Reply' : 'Post';
   return [
     post ? postKind : 'Account',
-    `${reportCount} ${pluralize(reportCount, 'report')}`,
+    `${formatQuantity(reportCount, 'report')}`,
     formatAge(createdAt),
   ].join(' · ');
 }

@@ -7,6 +7,7 @@ import {formatFragranceName} from '@spritzfolk/rules/fragrances';
 import {formatMoney} from '@spritzfolk/rules/money';
 import {StyleSheet, View} from 'react-native';
 
+import Figure from '../../../components/Figure';
 import Flag from '../../../components/fragrance/Flag';
 import FragranceTile from '../../../components/fragrance/FragranceTile';
 import Text from '../../../components/Text';
@@ -16,21 +17,6 @@ import FillGauge from '../FillGauge';
 
 function formatAmount(amount, currency) {
   return amount === null ? '—' : formatMoney(amount, currency);
-}
-
-function Figure({label, value}) {
-  return (
-    <View
-      accessible
-      role="group"
-      aria-label={`${label}: ${value}`}
-      style={styles.figure}>
-      <Text variant="figure">{value}</Text>
-      <Text variant="caption" color="textSecondary">
-        {label}
-      </Text>
-    </View>
-  );
 }
 
 export default function BottleSummary({bottle}) {
@@ -64,15 +50,20 @@ export default function BottleSummary({bottle}) {
       </View>
       <View style={styles.figures}>
         {!GONE_STATUSES.includes(bottle.status) && (
-          <Figure label="Value estimate" value={formatAmount(bottle.value)} />
+          <Figure
+            label="Value estimate"
+            value={formatAmount(bottle.value)}
+            style={styles.figure}
+          />
         )}
         {bottle.status !== 'wishlist' && (
           <>
             <Figure
               label="Cost per wear"
               value={formatAmount(costPerWear, currency)}
+              style={styles.figure}
             />
-            <Figure label="Wears" value={wears.length} />
+            <Figure label="Wears" value={wears.length} style={styles.figure} />
           </>
         )}
       </View>

@@ -10,13 +10,13 @@ import Button from '../../../components/Button';
 import FragranceCard from '../../../components/fragrance/FragranceCard';
 import Icon from '../../../components/Icon';
 import Text from '../../../components/Text';
+import {formatQuantity} from '../../../format';
 import {wearsRequested} from '../../../store/vault/actions';
 import {selectBottle} from '../../../store/vault/selectors';
 import {spacing} from '../../../theme';
 import {
   describeContents,
   describeLastWear,
-  formatQuantity,
   getBottleFlag,
   getDrawnFillPct,
 } from '../captions';

@@ -4,8 +4,8 @@ import {StyleSheet, View} from 'react-native';
 import Button from '../../../components/Button';
 import {MultipleChoiceField} from '../../../components/ChoiceFields';
 import Sheet from '../../../components/Sheet';
+import {formatQuantity} from '../../../format';
 import {spacing} from '../../../theme';
-import {formatQuantity} from '../captions';
 import {countFilters, FILTER_GROUPS, NO_FILTERS} from './shelfView';
 
 const FilterGroup = memo(function FilterGroup({group, values, onChange}) {

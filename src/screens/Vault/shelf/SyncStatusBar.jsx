@@ -3,10 +3,10 @@ import {useSelector} from 'react-redux';
 
 import Icon from '../../../components/Icon';
 import Text from '../../../components/Text';
+import {formatQuantity} from '../../../format';
 import {selectIsOnline} from '../../../store/connection/slice';
 import {selectPendingWrites, selectVault} from '../../../store/vault/selectors';
 import {colors, spacing} from '../../../theme';
-import {formatQuantity} from '../captions';
 
 function selectStatusMessage(state) {
   const {syncErrorMessage, checkpoint} = selectVault(state);

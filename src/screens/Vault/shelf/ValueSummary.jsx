@@ -8,13 +8,12 @@ import {shallowEqual, useSelector} from 'react-redux';
 import Icon from '../../../components/Icon';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
-import {pluralize} from '../../../format';
+import {formatQuantity, pluralize} from '../../../format';
 import {useRetryOnReconnect} from '../../../hooks/useRetryOnReconnect';
 import {useGetValueHistoryQuery} from '../../../queries/vault';
 import {selectIsPro} from '../../../store/session/slice';
 import {selectOwnedBottles, selectVault} from '../../../store/vault/selectors';
 import {colors, MIN_TOUCH_SIZE, radii, spacing} from '../../../theme';
-import {formatQuantity} from '../captions';
 import LineChart from '../charts/LineChart';
 import {useToday} from '../hooks';
 

@@ -4,11 +4,11 @@ import {useSelector} from 'react-redux';
 
 import Button from '../../../components/Button';
 import Notice from '../../../components/Notice';
+import {formatQuantity} from '../../../format';
 import {
   selectOwnedBottles,
   selectRejectedEntries,
 } from '../../../store/vault/selectors';
-import {formatQuantity} from '../captions';
 
 export default function VaultNotices() {
   const navigation = useNavigation();
