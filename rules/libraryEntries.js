@@ -58,7 +58,10 @@ export function isSameRelease(entryA, entryB) {
 }
 
 function validateHouse(house) {
-  return buildNameKey(house) ? validateHouseName(house) : 'Enter the house.';
+  return (
+    validateHouseName(house) ??
+    (buildNameKey(house) ? null : 'Enter the house.')
+  );
 }
 
 function validateYear(year) {

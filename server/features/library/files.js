@@ -2,7 +2,7 @@ import {readFile} from 'node:fs/promises';
 import path from 'node:path';
 
 import {deriveDimensions} from '@spritzfolk/rules/accords';
-import {parse} from 'csv-parse/sync';
+import Papa from 'papaparse';
 
 export const LIBRARY_DIRECTORY = path.join(
   import.meta.dirname,
@@ -10,7 +10,17 @@ export const LIBRARY_DIRECTORY = path.join(
 );
 
 async function readCsvFile(filePath) {
-  return parse(await readFile(filePath), {columns: true, bom: true});
+  const {data, errors} = Papa.parse(await readFile(filePath, 'utf8'), {
+    delimiter: ',',
+    header: true,
+    skipEmptyLines: true,
+  });
+  if (errors.length > 0) {
+    throw new Error(
+      `${filePath}, entry ${errors[0].row + 1}: ${errors[0].message}`,
+    );
+  }
+  return data;
 }
 
 function splitList(cell) {

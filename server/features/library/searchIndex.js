@@ -1,6 +1,7 @@
 import {joinAdjacentTokens, tokenizeName} from '@spritzfolk/rules/nameTokens';
 import SearchableMap from 'minisearch/SearchableMap';
 
+import {groupByKeys} from '../../core/grouping.js';
 import {memoizeByIdentity} from '../../core/memoize.js';
 import {rankFragrances} from './popular.js';
 import {STOP_WORDS} from './searchVocabulary.js';
@@ -66,15 +67,10 @@ const analyzeFragrance = memoizeByIdentity(fragrance => {
 
 /** An inverted index, from each term to the entries that have it. */
 export const getSearchIndex = memoizeByIdentity(catalog => {
-  const entriesByTerm = new Map();
-  for (const [rank, fragrance] of rankFragrances(catalog).entries()) {
-    const {terms, houseTerms, nameSpellings} = analyzeFragrance(fragrance);
-    const entry = {fragrance, rank, houseTerms, nameSpellings};
-    for (const term of terms) {
-      const entries = entriesByTerm.get(term) ?? [];
-      entries.push(entry);
-      entriesByTerm.set(term, entries);
-    }
-  }
-  return SearchableMap.from(entriesByTerm);
+  const entries = rankFragrances(catalog).map((fragrance, rank) => ({
+    fragrance,
+    rank,
+    ...analyzeFragrance(fragrance),
+  }));
+  return SearchableMap.from(groupByKeys(entries, entry => entry.terms));
 });

@@ -109,3 +109,10 @@ test('a reload keeps the identity of unchanged entries', async () => {
   const catalog = await catalogCache.getCatalog();
   assert.equal(catalog.getFragrance('dior-sauvage-edt'), expected);
 });
+
+test('a row with too many cells stops the load, and the error names its file', async () => {
+  await assert.rejects(
+    loadEntry('creed-erolfa-edp', 'Erolfa, Revised'),
+    /creed\.csv, entry 1: Too many fields/,
+  );
+});

@@ -1,5 +1,6 @@
 import {tokenizeName} from '@spritzfolk/rules/nameTokens';
 
+import {groupByKeys} from '../../../core/grouping.js';
 import {buildStates} from './alignment.js';
 import {
   BOILERPLATE_PHRASES,
@@ -57,17 +58,6 @@ export function listBigrams(spelling) {
       Array.from(padded.slice(1), (_, index) => padded.slice(index, index + 2)),
     ),
   ];
-}
-
-/** Groups `items` under each of the keys that `listKeys(item)` returns. */
-function groupByKeys(items, listKeys) {
-  const groups = new Map();
-  for (const item of items) {
-    for (const key of listKeys(item)) {
-      groups.set(key, (groups.get(key) ?? new Set()).add(item));
-    }
-  }
-  return groups;
 }
 
 /** A term is a run of words as a line of a label spells it, without spaces. */
@@ -137,7 +127,7 @@ export function buildLabelIndex(fragrances) {
   const entriesByHouse = groupByKeys(entries, entry => [entry.fragrance.house]);
   return {
     entriesByHouse,
-    termsByHouse: groupByKeys(terms, term => term.houses),
+    termsByHouse: groupByKeys(terms, term => [...term.houses]),
     termsByBigram: groupByKeys(terms, term => listBigrams(term.spelling)),
     wordWeights: computeWordWeights(terms, entriesByHouse.size),
   };

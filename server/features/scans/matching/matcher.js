@@ -1,7 +1,7 @@
 import {MAX_SCAN_CANDIDATES} from '@spritzfolk/rules/scans';
 
 import {summarizeLabel} from './labelSummary.js';
-import {rankFragrances} from './ranking.js';
+import {rankLabelMatches} from './ranking.js';
 import {spotWords} from './spotting.js';
 
 const MIN_READ_NAME_SCORE = 0.12;
@@ -55,7 +55,7 @@ export function matchLabel(index, lines, stripSeries = []) {
   function rankLines(house, houseStripSeries) {
     const occurrences = lines.flatMap(line => spotWords(index, line, house));
     const label = summarizeLabel(index, occurrences, houseStripSeries);
-    return {label, matches: rankFragrances(index, label)};
+    return {label, matches: rankLabelMatches(index, label)};
   }
 
   const likeliestHouse = rankLines(undefined, []).matches[0]?.fragrance.house;

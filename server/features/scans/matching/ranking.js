@@ -88,9 +88,9 @@ function hasEnoughEvidence(label, {name, house}) {
  * The fragrances of each house that `label` points to, best first, as
  * `{fragrance, score, name, house}`.
  */
-export function rankFragrances(index, label) {
+export function rankLabelMatches(index, label) {
   return [...index.entriesByHouse.values()]
-    .flatMap(([...entries]) => {
+    .flatMap(entries => {
       const house = measureHouse(label, entries[0].houseNames);
       const matches = entries.map(entry => scoreEntry(label, entry, house));
       return matches.some(match => hasEnoughEvidence(label, match))

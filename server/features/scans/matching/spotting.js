@@ -1,5 +1,6 @@
 import {foldText} from '@spritzfolk/rules/text';
 
+import {memoizeByIdentity} from '../../../core/memoize.js';
 import {createAligner, EVIDENCE_PER_LETTER} from './alignment.js';
 import {listBigrams} from './labelIndex.js';
 
@@ -82,11 +83,7 @@ function listReadWords({term, cost}) {
   return isMisread ? term.words.filter(word => word.length > 2) : term.words;
 }
 
-/**
- * Finds the library's words in `line`, each as `{word, line, certainty, lineShare}`.
- * @param house If known, all of its terms are tried, however little they resemble `line.text`.
- */
-export function spotWords(index, line, house) {
+function findOccurrences(index, line, house) {
   const spelling = foldText(line.text).replace(/[^a-z\d]/g, '');
   const terms = new Set([
     ...findSimilarTerms(index, spelling),
@@ -103,4 +100,19 @@ export function spotWords(index, line, house) {
       lineShare,
     }));
   });
+}
+
+// Every pass over a photo matches the lines of the passes before it again.
+const getOccurrencesByHouse = memoizeByIdentity(() => new Map());
+
+/**
+ * Finds the library's words in `line`, each as `{word, line, certainty, lineShare}`.
+ * @param house If known, all of its terms are tried, however little they resemble `line.text`.
+ */
+export function spotWords(index, line, house) {
+  const occurrencesByHouse = getOccurrencesByHouse(line);
+  if (!occurrencesByHouse.has(house)) {
+    occurrencesByHouse.set(house, findOccurrences(index, line, house));
+  }
+  return occurrencesByHouse.get(house);
 }

@@ -1,7 +1,9 @@
 // An image is `{pixels, width, height}`, with interleaved RGB bytes.
+import {isDeepStrictEqual} from 'node:util';
+
 import sharp from 'sharp';
 
-import {locatePoint} from './boxes.js';
+import {createBox, locatePoint} from './boxes.js';
 
 export const CHANNEL_COUNT = 3;
 
@@ -49,6 +51,9 @@ function copyPixel({pixels, width, height}, x, y, output, offset) {
 
 /** Copies a tilted or curved `box` out of `image` as a level, straight image. */
 export function extractBox(image, box) {
+  if (isDeepStrictEqual(box, createBox(image))) {
+    return image;
+  }
   const width = Math.ceil(box.width);
   const height = Math.ceil(box.height);
   const pixels = new Uint8ClampedArray(width * height * CHANNEL_COUNT);

@@ -1,3 +1,4 @@
+import {groupByKeys} from '../../../core/grouping.js';
 import {EAU_PATTERN} from './readings.js';
 import {
   createKey,
@@ -10,20 +11,6 @@ import {
 
 // "Rose Oud" and "Oud Rose" can be two fragrances. Longer names are not.
 const MIN_REORDERED_TOKEN_COUNT = 3;
-
-/** Maps each key of `listKeys(item)` to the items that have it. */
-export function indexByKeys(items, listKeys) {
-  const index = new Map();
-  for (const item of items) {
-    for (const key of new Set(listKeys(item).filter(Boolean))) {
-      if (!index.has(key)) {
-        index.set(key, []);
-      }
-      index.get(key).push(item);
-    }
-  }
-  return index;
-}
 
 /** Equal for "Born in Roma for Men" and "Uomo Born in Roma". */
 function createUnorderedKey(phrase) {
@@ -76,7 +63,7 @@ export function createHouseIndex(fragrances) {
   const sortedFragrances = fragrances.toSorted(
     (a, b) => b.popularity - a.popularity || a.year - b.year,
   );
-  const versionsByPhrase = indexByKeys(sortedFragrances, fragrance => [
+  const versionsByPhrase = groupByKeys(sortedFragrances, fragrance => [
     removeFromPhrase(createPhrase(fragrance.name), EAU_PATTERN) || phrases[0],
   ]);
   const products = [...versionsByPhrase].map(([phrase, versions]) => {
@@ -87,17 +74,17 @@ export function createHouseIndex(fragrances) {
     ...new Set(products.flatMap(({phrase}) => splitPhrase(phrase))),
   ];
 
-  const byName = indexByKeys(products, ({phrase}) => [createKey(phrase)]);
-  const byShortName = indexByKeys(products, ({phrase}) => [
+  const byName = groupByKeys(products, ({phrase}) => [createKey(phrase)]);
+  const byShortName = groupByKeys(products, ({phrase}) => [
     createShortKey(phrase),
   ]);
-  const byAlias = indexByKeys(products, product =>
+  const byAlias = groupByKeys(products, product =>
     listAliases(product).map(createShortKey),
   );
-  const byUnorderedName = indexByKeys(products, ({shortPhrase}) => [
+  const byUnorderedName = groupByKeys(products, ({shortPhrase}) => [
     createUnorderedKey(shortPhrase),
   ]);
-  const byBaseName = indexByKeys(products, ({baseName}) => [baseName]);
+  const byBaseName = groupByKeys(products, ({baseName}) => [baseName]);
 
   /** Given an "Eros Pour Femme", "Eros for Men" can only be "Eros". */
   function findByImpliedGender(shortPhrase) {

@@ -1,6 +1,7 @@
 import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 
-import {createHouseIndex, indexByKeys} from './houseIndex.js';
+import {groupByKeys} from '../../../core/grouping.js';
+import {createHouseIndex} from './houseIndex.js';
 import {
   createKey,
   isMisspelling,
@@ -17,7 +18,7 @@ function createTradeKey(phrase) {
 }
 
 async function indexHouses(fragrances) {
-  const fragrancesByHouse = indexByKeys(fragrances, ({houseId}) => [houseId]);
+  const fragrancesByHouse = groupByKeys(fragrances, ({houseId}) => [houseId]);
   const houses = [];
   for (const houseFragrances of fragrancesByHouse.values()) {
     houses.push(createHouseIndex(houseFragrances));
@@ -29,11 +30,11 @@ async function indexHouses(fragrances) {
 /** Looks houses up by name. Each house is a result of `createHouseIndex`. */
 export async function createLibraryIndex(fragrances) {
   const houses = await indexHouses(fragrances);
-  const byName = indexByKeys(houses, ({phrases}) => phrases.map(createKey));
-  const byTradeName = indexByKeys(houses, ({phrases}) =>
+  const byName = groupByKeys(houses, ({phrases}) => phrases.map(createKey));
+  const byTradeName = groupByKeys(houses, ({phrases}) =>
     phrases.map(createTradeKey),
   );
-  const byProductName = indexByKeys(houses, ({productKeys}) => productKeys);
+  const byProductName = groupByKeys(houses, ({productKeys}) => productKeys);
   const houseKeys = [...byName.keys()];
   const knownWords = new Set(houses.flatMap(({words}) => words));
 
