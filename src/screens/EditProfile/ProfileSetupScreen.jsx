@@ -1,6 +1,6 @@
 import {validatePolicyAcceptance} from '@spritzfolk/rules/accounts';
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 
 import Button from '../../components/Button';
@@ -19,6 +19,8 @@ export default function ProfileSetupScreen({navigation}) {
   const [policyError, setPolicyError] = useState(null);
 
   async function handleSubmit() {
+    // The keyboard would cover the policy checkbox and its error.
+    Keyboard.dismiss();
     setPolicyError(validatePolicyAcceptance(acceptsPolicy));
     if (form.validateForm() && acceptsPolicy) {
       await form.saveProfile({acceptsPolicy});
