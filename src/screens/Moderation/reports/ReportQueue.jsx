@@ -19,7 +19,7 @@ function summarizeGroup({post, reasons, createdAt}) {
   const postKind = post?.replyToId ? 'Reply' : 'Post';
   return [
     post ? postKind : 'Account',
-    `${formatQuantity(reportCount, 'report')}`,
+    formatQuantity(reportCount, 'report'),
     formatAge(createdAt),
   ].join(' · ');
 }
