@@ -2,13 +2,14 @@ import {useToast} from '../../hooks/useToast';
 import {useDeletePostMutation} from '../../queries/posts';
 import ConfirmDialog from '../ConfirmDialog';
 
-export default function DeletePostDialog({postId, onClose}) {
+export default function DeletePostDialog({postId, onDeleted, onClose}) {
   const [deletePost] = useDeletePostMutation();
   const showToast = useToast();
 
   async function handleConfirm() {
     await deletePost(postId).unwrap();
     showToast('Post deleted');
+    onDeleted?.();
   }
 
   return (

@@ -123,7 +123,12 @@ function PostCard({postId, isSubject = false, isInThread = isSubject}) {
           label="More options"
           color="textSecondary"
           onPress={() =>
-            openOverlay('menu', {post, author, onOpenPost: openPost})
+            openOverlay('menu', {
+              post,
+              author,
+              onOpenPost: openPost,
+              onRemoved: isSubject ? navigation.goBack : undefined,
+            })
           }
         />
       </View>

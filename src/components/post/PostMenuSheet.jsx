@@ -5,7 +5,14 @@ import {selectAccount} from '../../store/session/slice';
 import ActionSheet from '../ActionSheet';
 import {usePostOverlay} from './PostOverlayContext';
 
-export default function PostMenuSheet({post, author, onOpenPost, onClose}) {
+/** @param onRemoved Called after the post is deleted or its author is blocked. */
+export default function PostMenuSheet({
+  post,
+  author,
+  onOpenPost,
+  onRemoved,
+  onClose,
+}) {
   const openOverlay = usePostOverlay();
   const follow = useToggle('follow', author.id);
   const account = useSelector(selectAccount);
@@ -21,7 +28,8 @@ export default function PostMenuSheet({post, author, onOpenPost, onClose}) {
       label: 'Delete post',
       icon: 'trash-can-outline',
       isDestructive: true,
-      onPress: () => openOverlay('delete', {postId: post.id}),
+      onPress: () =>
+        openOverlay('delete', {postId: post.id, onDeleted: onRemoved}),
     },
   ];
   const readerActions = [
@@ -39,7 +47,8 @@ export default function PostMenuSheet({post, author, onOpenPost, onClose}) {
       label: `Block @${author.handle}`,
       icon: 'cancel',
       isDestructive: true,
-      onPress: () => openOverlay('block', {member: author}),
+      onPress: () =>
+        openOverlay('block', {member: author, onBlocked: onRemoved}),
     },
     account?.isModerator &&
       post.state === 'visible' && {

@@ -95,3 +95,13 @@ test('Explore loads on a retry after a server error', async () => {
   await tapButton('Try again');
   expect(await screen.findByText('Collectors to follow')).toBeOnTheScreen();
 });
+
+test('deleting a post on its own screen returns to Home', async () => {
+  await renderApp(author, `posts/${post.id}`);
+  await tapButton('More options');
+  await tapButton('Delete post');
+  await tapButton(/^Delete$/);
+  expect(
+    await screen.findByRole('button', {name: 'New post'}),
+  ).toBeOnTheScreen();
+});
