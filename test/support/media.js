@@ -1,7 +1,25 @@
-import {MovOutputFormat} from 'mediabunny';
+import {
+  BufferTarget,
+  EncodedAudioPacketSource,
+  EncodedPacket,
+  EncodedVideoPacketSource,
+  MovOutputFormat,
+  Output,
+} from 'mediabunny';
 import sharp from 'sharp';
 
 import {createStillVideo, muxKeyFrames} from '../../dev/samples/video.js';
+
+const AVC_DECODER_CONFIG = {
+  codec: 'avc1.42001e',
+  codedWidth: 320,
+  codedHeight: 180,
+  description: Buffer.from(
+    '0142001effe1000a6742001e95a8141f900001000468ce3c80',
+    'hex',
+  ),
+};
+const AVC_KEY_FRAME = Buffer.from('000000026588', 'hex');
 
 export function createCanvas({width = 400, height = 300, color = 'teal'} = {}) {
   return sharp({create: {width, height, channels: 3, background: color}});
@@ -23,22 +41,42 @@ export async function createVideo(options) {
  * placeholders, which is enough because the server never decodes them.
  */
 export async function createPhoneVideo({durationS, location = ''}) {
-  const avcConfiguration = Buffer.from(
-    '0142001effe1000a6742001e95a8141f900001000468ce3c80',
-    'hex',
-  );
   return muxKeyFrames({
     format: new MovOutputFormat(),
     codec: 'avc',
-    decoderConfig: {
-      codec: 'avc1.42001e',
-      codedWidth: 320,
-      codedHeight: 180,
-      description: avcConfiguration,
-    },
-    keyFrame: Buffer.from('000000026588', 'hex'),
+    decoderConfig: AVC_DECODER_CONFIG,
+    keyFrame: AVC_KEY_FRAME,
     durationS,
     rotation: 90,
     tags: {raw: {'©xyz': location}},
   });
+}
+
+/** A one-second video whose first audio track has an unsupported codec. */
+export async function createVideoWithUnknownAudio({audioTrackCount}) {
+  const output = new Output({
+    format: new MovOutputFormat(),
+    target: new BufferTarget(),
+  });
+  const videoSource = new EncodedVideoPacketSource('avc');
+  const audioSources = Array.from(
+    {length: audioTrackCount},
+    () => new EncodedAudioPacketSource('pcm-s16'),
+  );
+  output.addVideoTrack(videoSource);
+  audioSources.forEach(source => output.addAudioTrack(source));
+  await output.start();
+  await videoSource.add(new EncodedPacket(AVC_KEY_FRAME, 'key', 0, 1), {
+    decoderConfig: AVC_DECODER_CONFIG,
+  });
+  for (const source of audioSources) {
+    await source.add(new EncodedPacket(Buffer.alloc(16_000), 'key', 0, 1), {
+      decoderConfig: {codec: 'pcm-s16', numberOfChannels: 1, sampleRate: 8000},
+    });
+  }
+  await output.finalize();
+  const video = Buffer.from(output.target.buffer);
+  // Relabels the first PCM sample entry as Apple's spatial audio.
+  video.write('apac', video.indexOf('sowt'));
+  return video;
 }

@@ -20,7 +20,7 @@ import pLimit from 'p-limit';
 import {ApiError, assertValid} from '../../core/errors.js';
 import {UnsupportedMediaError} from './errors.js';
 
-// Twice a minute at 240 frames a second. Each packet costs time and memory.
+// Each packet costs time and memory. A minute at 240 frames a second has 14,400.
 const MAX_PACKETS_PER_TRACK = 30_000;
 // A container's declared duration can include the length of its last frame.
 const DURATION_TOLERANCE_S = 2;

@@ -4,6 +4,7 @@ import path from 'node:path';
 import {after, test} from 'node:test';
 import {crc32} from 'node:zlib';
 
+import {BufferSource, Input, MP4} from 'mediabunny';
 import sharp from 'sharp';
 
 import {sql} from '../../../server/core/database.js';
@@ -13,6 +14,7 @@ import {
   createPhoneVideo,
   createPhoto,
   createVideo,
+  createVideoWithUnknownAudio,
 } from '../../support/media.js';
 import {startTestServer} from '../../support/server.js';
 
@@ -164,6 +166,22 @@ test('a video is served without its location', async () => {
   assert.ok(video.includes(location));
   const media = await member.upload('/media', video);
   assert.equal((await downloadFile(media.url)).includes(location), false);
+});
+
+test('a video keeps its playable audio track beside an unknown one', async () => {
+  const video = await createVideoWithUnknownAudio({audioTrackCount: 2});
+  const media = await member.upload('/media', video);
+  const source = new BufferSource(await downloadFile(media.url));
+  const tracks = await new Input({source, formats: [MP4]}).getTracks();
+  assert.deepEqual(
+    tracks.map(({type}) => type),
+    ['video', 'audio'],
+  );
+});
+
+test('a video with only unknown audio is refused, not muted', async () => {
+  const video = await createVideoWithUnknownAudio({audioTrackCount: 1});
+  await assert.rejects(member.upload('/media', video), {status: 415});
 });
 
 test('a truncated video is refused, not shortened', async () => {
