@@ -30,10 +30,12 @@ function hashToken(token) {
 
 async function findViewers(db, tokens) {
   const tokenHashes = tokens.map(hashToken);
+  // The subquery hides the array's length, so PostgreSQL keeps one cached plan.
   const viewers = await db.queryRows(sql`
     select ${VIEWER_COLUMNS}, s.token_hash as "tokenHash"
     from sessions s join users u on u.id = s.user_id
-    where s.token_hash = any(${tokenHashes}) and u.status = 'active'
+    where s.token_hash = any(array(select unnest(${tokenHashes}::bytea[])))
+      and u.status = 'active'
   `);
   return tokenHashes.map(
     tokenHash =>

@@ -1,4 +1,8 @@
-import {VAULT_BOOST} from '@spritzfolk/rules/ranking';
+import {
+  RANKING_WINDOW_HOURS,
+  scorePost,
+  VAULT_BOOST,
+} from '@spritzfolk/rules/ranking';
 import DataLoader from 'dataloader';
 
 import {findCandidates} from './candidates.js';
@@ -7,6 +11,12 @@ export const RANKING_DEPTH = 200;
 
 // Leaves room for a viewer's blocks, and for scores to decay until the next request.
 const CUTOFF_MARGIN = 0.97;
+// The cutoff starts high and halves, so that a busy window is never read whole.
+const INITIAL_CUTOFF = 1024;
+const LOWEST_SCORE = scorePost(
+  {likeCount: 0, replyCount: 0, repostCount: 0},
+  {ageHours: RANKING_WINDOW_HOURS},
+);
 
 function rankForViewer({posts, ownedIdsByViewer}, viewer, minScore) {
   const blockedIds = new Set(viewer.blockedIds);
@@ -34,26 +44,25 @@ function rankForViewer({posts, ownedIdsByViewer}, viewer, minScore) {
  */
 export function createRankingLoader(db) {
   // A hint from the previous query. It changes the cost, never the result.
-  let cutoffScore = 0;
+  let cutoffScore = INITIAL_CUTOFF;
   let runningBatch;
 
   async function rankPosts(viewers) {
     const viewerIds = viewers.map(viewer => viewer.id);
-    let rankings;
-    for (const minScore of new Set([cutoffScore, cutoffScore / 2, 0])) {
+    for (let minScore = cutoffScore; ; minScore /= 2) {
       const candidates = await findCandidates(db, viewerIds, minScore);
-      rankings = viewers.map(viewer =>
+      const rankings = viewers.map(viewer =>
         rankForViewer(candidates, viewer, minScore),
       );
-      if (rankings.every(ranking => ranking.length === RANKING_DEPTH)) {
-        cutoffScore =
-          CUTOFF_MARGIN *
-          Math.min(...rankings[0].map(post => post.unboostedScore));
-        break;
+      const areFull = rankings.every(
+        ranking => ranking.length === RANKING_DEPTH,
+      );
+      if (areFull || minScore < LOWEST_SCORE) {
+        const scores = rankings[0].map(post => post.unboostedScore);
+        cutoffScore = areFull ? CUTOFF_MARGIN * Math.min(...scores) : 0;
+        return rankings.map(ranking => ranking.map(post => post.id));
       }
-      cutoffScore = 0;
     }
-    return rankings.map(ranking => ranking.map(post => post.id));
   }
 
   function startBatch(viewers) {
