@@ -7,9 +7,11 @@ import {pickSpreadsheet} from './spreadsheetPicker';
 
 const MAX_VIDEO_SIDE_PX = 1280;
 
+// An original is never uploaded: it can still hold footage that was trimmed off.
 function compressVideo(uri) {
-  // Not every phone decodes every codec, and the server accepts originals.
-  return Video.compress(uri, {maxSize: MAX_VIDEO_SIDE_PX}).catch(() => uri);
+  return Video.compress(uri, {maxSize: MAX_VIDEO_SIDE_PX}).catch(() => {
+    throw new Error('This phone can’t prepare that video. Try another one.');
+  });
 }
 
 async function prepareMediaUri(asset) {
