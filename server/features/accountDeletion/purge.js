@@ -1,5 +1,7 @@
 import {sql} from '../../core/database.js';
 import {enqueueJob} from '../../core/jobs.js';
+import {RECOMPUTE_TRENDS_JOB} from '../explore/trends.js';
+import {SWEEP_MEDIA_JOB} from '../media/records.js';
 import {erasePosts} from '../posts/deletion.js';
 
 export const PURGE_ACCOUNT_JOB = 'purge_account';
@@ -43,8 +45,8 @@ export function purgeAccount(db, userId) {
     await anonymizePosts(transaction, userId);
     await deleteCausedNotifications(transaction, userId);
     await transaction.execute(sql`delete from users where id = ${userId}`);
-    await enqueueJob(transaction, 'sweep_media');
-    await enqueueJob(transaction, 'recompute_trends');
+    await enqueueJob(transaction, SWEEP_MEDIA_JOB);
+    await enqueueJob(transaction, RECOMPUTE_TRENDS_JOB);
   });
 }
 

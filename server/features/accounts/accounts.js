@@ -1,6 +1,9 @@
 import {sql} from '../../core/database.js';
 import {buildAvatarUrl} from '../media/urls.js';
 
+/** SQL condition on a row of `users`. */
+export const IS_PRO = sql`coalesce(pro_expires_at > now(), false)`;
+
 export async function findOrCreateUserId(db, email) {
   const {id} = await db.queryRow(sql`
     insert into users (email) values (${email})
@@ -18,7 +21,7 @@ export async function fetchAccount({db, settings}, userId) {
       is_moderator as "isModerator", follower_count as "followerCount",
       following_count as "followingCount", scans_used as "scansUsed",
       notif_prefs as "notifPrefs", created_at as "createdAt",
-      coalesce(pro_expires_at > now(), false) as "isPro", pro_plan as "proPlan",
+      ${IS_PRO} as "isPro", pro_plan as "proPlan",
       pro_expires_at as "proExpiresAt", pro_in_trial as "proInTrial"
     from users where id = ${userId}
   `);

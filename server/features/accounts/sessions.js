@@ -4,6 +4,7 @@ import DataLoader from 'dataloader';
 
 import {sql} from '../../core/database.js';
 import {ApiError} from '../../core/errors.js';
+import {IS_PRO} from './accounts.js';
 
 const TOKEN_BYTES = 32;
 
@@ -12,7 +13,7 @@ const VIEWER_COLUMNS = sql`
   u.id,
   u.handle is not null as "hasProfile",
   u.is_moderator as "isModerator",
-  coalesce(u.pro_expires_at > now(), false) as "isPro",
+  ${IS_PRO} as "isPro",
   u.following_count as "followingCount",
   array(
     select blocked_id from blocks where blocker_id = u.id

@@ -3,6 +3,8 @@ import {ANONYMOUS_VIEWER} from '../accounts/sessions.js';
 import {isMemberVisible} from '../members/visibility.js';
 import {isPostVisible} from '../posts/visibility.js';
 
+export const RECOMPUTE_TRENDS_JOB = 'recompute_trends';
+
 const TRENDS_PER_KIND = 20;
 const WINDOW_START = sql`now() - interval '24 hours'`;
 

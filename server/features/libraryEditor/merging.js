@@ -3,6 +3,7 @@ import {formatEntryName} from '@spritzfolk/rules/libraryEntries';
 import {sql} from '../../core/database.js';
 import {assertValid} from '../../core/errors.js';
 import {enqueueJob} from '../../core/jobs.js';
+import {RECOMPUTE_TRENDS_JOB} from '../explore/trends.js';
 import {recordAction} from '../moderation/log.js';
 import {moveBottles} from '../vault/bottles.js';
 import {readEntry, readUnmergedEntry} from './transactions.js';
@@ -50,7 +51,7 @@ export async function mergeEntries(scope, duplicateId, targetId) {
     toFragranceId: target.id,
   });
   if (await retagPosts(db, duplicate.id, target.id)) {
-    await enqueueJob(db, 'recompute_trends');
+    await enqueueJob(db, RECOMPUTE_TRENDS_JOB);
   }
   await recordAction(scope, 'merge_fragrances', {
     fragranceId: target.id,

@@ -1,9 +1,13 @@
-import {listReleasedMedia, releaseAbandonedUploads} from './records.js';
+import {
+  listReleasedMedia,
+  releaseAbandonedUploads,
+  SWEEP_MEDIA_JOB,
+} from './records.js';
 import {deleteMedia} from './storage.js';
 
 export default async function registerMediaJobs(app) {
   app.jobs.register({
-    name: 'sweep_media',
+    name: SWEEP_MEDIA_JOB,
     schedule: '23 * * * *',
     async handler() {
       await releaseAbandonedUploads(app.db);

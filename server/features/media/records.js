@@ -2,6 +2,8 @@ import {sql} from '../../core/database.js';
 import {ApiError} from '../../core/errors.js';
 import {sortByIds} from '../../core/pagination.js';
 
+export const SWEEP_MEDIA_JOB = 'sweep_media';
+
 const IS_UNUSED = sql`(
   m.post_id is null and not exists (select from users where avatar_id = m.id)
 )`;
