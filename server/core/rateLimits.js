@@ -7,7 +7,7 @@ import {ApiError} from './errors.js';
 
 const DEFAULT_MESSAGE = 'You’re going a little fast. Try again in a while.';
 
-class RateLimitError extends ApiError {
+export class RateLimitError extends ApiError {
   constructor(message = DEFAULT_MESSAGE) {
     super(429, 'rate_limited', message);
   }

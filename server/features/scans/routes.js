@@ -17,6 +17,8 @@ export const SCANS_PER_MEMBER = {
   windowSeconds: 60,
 };
 
+export const SCAN_BUDGET_BYTES = 4 * MAX_PHOTO_BYTES;
+
 const Scan = Type.Object({
   id: Uuid,
   candidates: Type.Array(Fragrance),
@@ -38,7 +40,7 @@ export default async function registerScanRoutes(app) {
       response: {200: Scan},
     },
     onRequest: limitBufferedBytes({
-      budgetBytes: 2 * MAX_PHOTO_BYTES,
+      budgetBytes: SCAN_BUDGET_BYTES,
       maxBodyBytes: MAX_PHOTO_BYTES,
     }),
     async handler(request) {

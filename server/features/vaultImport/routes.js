@@ -10,6 +10,8 @@ import {Preview} from './schemas.js';
 import {sendPreview} from './serialization.js';
 import {createSheetReader} from './sheet/reader.js';
 
+export const PREVIEW_BUDGET_BYTES = 6 * MAX_SHEET_BYTES;
+
 const PREVIEWS_PER_MEMBER = {
   name: 'import_previews',
   maxHits: 200,
@@ -25,7 +27,7 @@ export default async function registerVaultImportRoutes(app) {
   app.addHook('onClose', reader.close);
 
   const reserveBodyBytes = limitBufferedBytes({
-    budgetBytes: 6 * MAX_SHEET_BYTES,
+    budgetBytes: PREVIEW_BUDGET_BYTES,
     maxBodyBytes: MAX_SHEET_BYTES,
   });
   // A preview takes hundreds of times its sheet's memory, so one is built at a time.
