@@ -15,6 +15,8 @@ import {
 
 const WRITES_PER_KIND = 40;
 const ACKNOWLEDGEMENTS_BEFORE_KILL = 20;
+// Low enough that the server cannot finish every write before the kill.
+const WRITER_COUNT = 30;
 
 const environment = await createTestEnvironment();
 let server = await startServerProcess(environment);
@@ -41,15 +43,21 @@ const writes = Array.from({length: WRITES_PER_KIND}).flatMap((_, index) => {
   ];
 });
 
+const unsentWrites = [...writes];
 const acknowledgedLabels = [];
-await Promise.allSettled(
-  writes.map(async ({label, send}) => {
+
+async function runWriter() {
+  while (unsentWrites.length > 0) {
+    const {label, send} = unsentWrites.shift();
     await send(member);
-    if (acknowledgedLabels.push(label) === ACKNOWLEDGEMENTS_BEFORE_KILL) {
+    acknowledgedLabels.push(label);
+    if (acknowledgedLabels.length === ACKNOWLEDGEMENTS_BEFORE_KILL) {
       await server.stop('SIGKILL');
     }
-  }),
-);
+  }
+}
+
+await Promise.allSettled(Array.from({length: WRITER_COUNT}, runWriter));
 server = await startServerProcess(environment);
 const restartedClient = createApiClient(server.url, member.token);
 
