@@ -40,9 +40,9 @@ export async function createVideo(options) {
  * A portrait QuickTime file laid out as a phone writes it. Its frames are
  * placeholders, which is enough because the server never decodes them.
  */
-export async function createPhoneVideo({durationS, location = ''}) {
+export async function createPhoneVideo({durationS, location = '', fastStart}) {
   return muxKeyFrames({
-    format: new MovOutputFormat(),
+    format: new MovOutputFormat({fastStart}),
     codec: 'avc',
     decoderConfig: AVC_DECODER_CONFIG,
     keyFrame: AVC_KEY_FRAME,
@@ -50,6 +50,13 @@ export async function createPhoneVideo({durationS, location = ''}) {
     rotation: 90,
     tags: {raw: {'©xyz': location}},
   });
+}
+
+/** Edits the movie header in place and keeps every frame, as a lossless trim does. */
+export function setMovieDuration(video, durationS) {
+  const timescaleOffset = video.indexOf('mvhd') + 16;
+  const timescale = video.readUInt32BE(timescaleOffset);
+  video.writeUInt32BE(durationS * timescale, timescaleOffset + 4);
 }
 
 /** A one-second video whose first audio track has an unsupported codec. */

@@ -19,6 +19,7 @@ import pLimit from 'p-limit';
 
 import {ApiError, assertValid} from '../../core/errors.js';
 import {UnsupportedMediaError} from './errors.js';
+import {readMovieDuration} from './movieHeader.js';
 
 // Each packet costs time and memory. A minute at 240 frames a second has 14,400.
 const MAX_PACKETS_PER_TRACK = 30_000;
@@ -64,9 +65,7 @@ async function selectTracks(input) {
 }
 
 /** Copies `tracks` without re-encoding. Empty `tags` drops the location. */
-async function remuxVideo(input, tracks, outputDirectory) {
-  const isWebm = (await input.getFormat()) === WEBM;
-  const format = isWebm ? new WebMOutputFormat() : new Mp4OutputFormat();
+async function remuxVideo({input, tracks, trimEndS, format, outputDirectory}) {
   const fileName = `video${format.fileExtension}`;
   const output = new Output({
     format,
@@ -82,6 +81,7 @@ async function remuxVideo(input, tracks, outputDirectory) {
       video: getTrackOptions,
       audio: getTrackOptions,
       tags: {},
+      trim: {end: trimEndS},
       copy: {mode: 'forced', shiftTolerance: Infinity},
     });
     if (conversion.utilizedTracks.length < tracks.length) {
@@ -96,13 +96,14 @@ async function remuxVideo(input, tracks, outputDirectory) {
   return fileName;
 }
 
-async function measureDuration(input) {
-  const duration = await input.computeDuration();
+async function measureDuration(input, trimEndS) {
+  const untrimmedDuration = await input.computeDuration();
+  const duration = Math.min(untrimmedDuration, trimEndS);
   assertValid(validateVideoDuration(duration));
   // A truncated file would otherwise become a shorter video.
   if (
     (await input.getDurationFromMetadata()) >
-    duration + DURATION_TOLERANCE_S
+    untrimmedDuration + DURATION_TOLERANCE_S
   ) {
     throw new UnsupportedMediaError();
   }
@@ -115,15 +116,18 @@ export async function convertVideo(sourcePath, outputDirectory) {
     formats: [MP4, QTFF, WEBM],
   });
   try {
-    const duration = await measureDuration(input);
+    const isWebm = (await input.getFormat()) === WEBM;
+    const trimEndS = isWebm ? Infinity : await readMovieDuration(sourcePath);
+    const duration = await measureDuration(input, trimEndS);
     const tracks = await selectTracks(input);
     const [videoTrack] = tracks;
-    const fileName = await enqueueRemux(
-      remuxVideo,
+    const fileName = await enqueueRemux(remuxVideo, {
       input,
       tracks,
+      trimEndS,
+      format: isWebm ? new WebMOutputFormat() : new Mp4OutputFormat(),
       outputDirectory,
-    );
+    });
     return {
       kind: 'video',
       fileName,

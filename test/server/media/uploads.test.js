@@ -15,6 +15,7 @@ import {
   createPhoto,
   createVideo,
   createVideoWithUnknownAudio,
+  setMovieDuration,
 } from '../../support/media.js';
 import {startTestServer} from '../../support/server.js';
 
@@ -160,6 +161,35 @@ test('a 60-second portrait video keeps its rotation', async () => {
   );
 });
 
+async function openServedVideo(media) {
+  const source = new BufferSource(await downloadFile(media.url));
+  return new Input({source, formats: [MP4]});
+}
+
+test('frames after the end of a trimmed video are not served', async () => {
+  const video = await createPhoneVideo({durationS: 10});
+  setMovieDuration(video, 4);
+  const servedVideo = await openServedVideo(
+    await member.upload('/media', video),
+  );
+  assert.equal(await servedVideo.computeDuration(), 4);
+});
+
+test('a 75-second video trimmed to 30 seconds is accepted', async () => {
+  const video = await createPhoneVideo({durationS: 75});
+  setMovieDuration(video, 30);
+  assert.equal((await member.upload('/media', video)).durationS, 30);
+});
+
+test('a fragmented video is not cut to the duration in its header', async () => {
+  const video = await createPhoneVideo({
+    durationS: 10,
+    fastStart: 'fragmented',
+  });
+  setMovieDuration(video, 1);
+  assert.equal((await member.upload('/media', video)).durationS, 10);
+});
+
 test('a video is served without its location', async () => {
   const location = '+51.5000-000.1000/';
   const video = await createPhoneVideo({durationS: 2, location});
@@ -170,9 +200,10 @@ test('a video is served without its location', async () => {
 
 test('a video keeps its playable audio track beside an unknown one', async () => {
   const video = await createVideoWithUnknownAudio({audioTrackCount: 2});
-  const media = await member.upload('/media', video);
-  const source = new BufferSource(await downloadFile(media.url));
-  const tracks = await new Input({source, formats: [MP4]}).getTracks();
+  const servedVideo = await openServedVideo(
+    await member.upload('/media', video),
+  );
+  const tracks = await servedVideo.getTracks();
   assert.deepEqual(
     tracks.map(({type}) => type),
     ['video', 'audio'],
