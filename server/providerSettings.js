@@ -9,7 +9,7 @@ const Url = defaultUrl =>
 /** The environment variables for Apple's and Google's services. */
 export const PROVIDER_VARIABLES = {
   APP_ID: Type.String({minLength: 1, default: 'com.spritzfolk.app'}),
-  ACCEPT_SANDBOX_PURCHASES: Type.Boolean({default: true}),
+  ACCEPT_SANDBOX_PURCHASES: Type.Boolean({default: false}),
   APP_STORE_ROOT_CERTIFICATE: OptionalText,
   APPLE_TEAM_ID: OptionalText,
   APPLE_KEY_ID: OptionalText,

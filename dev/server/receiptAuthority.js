@@ -96,8 +96,14 @@ export async function createReceiptAuthority(overrides = {}) {
     };
   }
 
+  const rootCertificate = root.certificate.toString('pem');
   return {
-    rootCertificate: root.certificate.toString('pem'),
+    rootCertificate,
+    /** The environment variables with which a server accepts these receipts. */
+    serverVariables: {
+      APP_STORE_ROOT_CERTIFICATE: rootCertificate,
+      ACCEPT_SANDBOX_PURCHASES: 'true',
+    },
     signPayload,
     signTransaction,
     signNotification,

@@ -12,7 +12,7 @@ export async function createServerStandIns() {
   const authority = await createReceiptAuthority();
   const localStore = createLocalStore(authority);
   return {
-    variables: {APP_STORE_ROOT_CERTIFICATE: authority.rootCertificate},
+    variables: authority.serverVariables,
     pushSender: pushRelay,
     plugins: [pushRelay.registerRoutes, localStore.registerRoutes],
     localStore,

@@ -4,7 +4,7 @@ import {after, before, beforeEach, mock, test} from 'node:test';
 import {signIn} from '../../../dev/server/apiClient.js';
 import {sql} from '../../../server/core/database.js';
 import {purgeAccount} from '../../../server/features/accountDeletion/purge.js';
-import {APP_STORE_VARIABLES, createReceipt} from '../../support/appStore.js';
+import {authority, createReceipt} from '../../support/appStore.js';
 import {createPhoto} from '../../support/media.js';
 import {startTestServer} from '../../support/server.js';
 import {waitUntil} from '../../support/waitUntil.js';
@@ -12,7 +12,7 @@ import {waitUntil} from '../../support/waitUntil.js';
 let server, purgeJob, member, other;
 
 before(async () => {
-  server = await startTestServer({variables: APP_STORE_VARIABLES});
+  server = await startTestServer({variables: authority.serverVariables});
   // Each test decides when the purge runs.
   purgeJob = mock.method(
     server.app.jobs.handlers,

@@ -4,7 +4,7 @@ import {readdir} from 'node:fs/promises';
 import {after, before, test} from 'node:test';
 
 import {raw, sql} from '../../../server/core/database.js';
-import {APP_STORE_VARIABLES, createReceipt} from '../../support/appStore.js';
+import {authority, createReceipt} from '../../support/appStore.js';
 import {startFakeApple} from '../../support/fakeApple.js';
 import {createPhoto} from '../../support/media.js';
 import {startTestServer} from '../../support/server.js';
@@ -116,7 +116,7 @@ before(async () => {
   server = await startTestServer({
     variables: {
       ...apple.variables,
-      ...APP_STORE_VARIABLES,
+      ...authority.serverVariables,
     },
   });
   await server.db.execute(

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 
 import {createTransaction} from '../../../dev/server/storeEvents.js';
-import {APP_STORE_VARIABLES, createReceipt} from '../../support/appStore.js';
+import {authority, createReceipt} from '../../support/appStore.js';
 import {describeContract} from '../../support/contract.js';
 import {startFakeApple} from '../../support/fakeApple.js';
 
@@ -11,7 +11,7 @@ after(() => apple.close());
 
 const variables = {
   ...apple.variables,
-  ...APP_STORE_VARIABLES,
+  ...authority.serverVariables,
 };
 
 describeContract(

@@ -3,11 +3,7 @@ import {after, before, beforeEach, test} from 'node:test';
 
 import {createReceiptAuthority} from '../../../dev/server/receiptAuthority.js';
 import {createTransaction} from '../../../dev/server/storeEvents.js';
-import {
-  APP_STORE_VARIABLES,
-  authority,
-  createReceipt,
-} from '../../support/appStore.js';
+import {authority, createReceipt} from '../../support/appStore.js';
 import {startTestServer} from '../../support/server.js';
 
 const DAY_MS = 86_400_000;
@@ -25,7 +21,7 @@ const GRACE_PERIOD = {gracePeriodExpiresDate: getDayTimestamp(15)};
 let server, member, transaction, receipt;
 
 before(async () => {
-  server = await startTestServer({variables: APP_STORE_VARIABLES});
+  server = await startTestServer({variables: authority.serverVariables});
 });
 after(() => server.close());
 beforeEach(async () => {

@@ -3,13 +3,13 @@ import {after, before, beforeEach, test} from 'node:test';
 
 import {createReceiptAuthority} from '../../../dev/server/receiptAuthority.js';
 import {createTransaction} from '../../../dev/server/storeEvents.js';
-import {APP_STORE_VARIABLES, authority} from '../../support/appStore.js';
+import {authority} from '../../support/appStore.js';
 import {startTestServer} from '../../support/server.js';
 
 let server, member, transaction;
 
 before(async () => {
-  server = await startTestServer({variables: APP_STORE_VARIABLES});
+  server = await startTestServer({variables: authority.serverVariables});
 });
 after(() => server.close());
 beforeEach(async () => {

@@ -20,6 +20,10 @@ test('no store or Apple key is trusted by default', () => {
   assert.deepEqual([appStore, googlePlay, appleSignIn], [null, null, null]);
 });
 
+test('sandbox purchases are refused by default', () => {
+  assert.equal(readSettingsWith({}).acceptsSandboxPurchases, false);
+});
+
 test('partial Apple settings name what is missing', () => {
   assert.throws(() => readSettingsWith({APPLE_KEY_ID: 'KEY1234567'}), {
     message: 'APPLE_KEY_ID also needs APPLE_TEAM_ID and APPLE_PRIVATE_KEY',
