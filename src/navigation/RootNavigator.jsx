@@ -43,6 +43,8 @@ export default function RootNavigator() {
               <Stack.Screen
                 key={name}
                 name={name}
+                // Closes a screen that two statuses share, which would remain alone.
+                navigationKey={sessionStatus}
                 component={component}
                 options={options}
               />
