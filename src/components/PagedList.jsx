@@ -1,4 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
+import {useEffect, useState} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 
 import {useListItems} from '../hooks/useListItems';
@@ -7,12 +8,32 @@ import {colors, spacing} from '../theme';
 import ErrorState from './ErrorState';
 import PullToRefresh from './PullToRefresh';
 
+const NO_ITEMS = [];
 const PREFETCH_DISTANCE_SCREENS = 3;
 // New rows at the top should show, not hide above the scroll position.
 const POSITION_MAINTENANCE = {disabled: true};
 
 function getItemKey(item) {
   return item.id ?? item;
+}
+
+/**
+ * Returns the list's `onEndReached`. FlashList calls it only once for each
+ * `data`, so a call during a fetch takes effect when that fetch ends.
+ */
+function useNextPageLoader(query, data) {
+  const {hasNextPage, isFetching, isError, fetchNextPage} = query;
+  const [dataAtEndReached, setDataAtEndReached] = useState(null);
+  const shouldFetch =
+    dataAtEndReached === data && hasNextPage && !isFetching && !isError;
+
+  useEffect(() => {
+    if (shouldFetch) {
+      fetchNextPage();
+    }
+  }, [shouldFetch, fetchNextPage]);
+
+  return () => setDataAtEndReached(data);
 }
 
 function ListFooter({query, endOfList}) {
@@ -57,13 +78,8 @@ export default function PagedList({
 }) {
   useRetryOnReconnect(query);
   const queryItems = useListItems(query);
-  const data = items ?? queryItems ?? [];
-
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching) {
-      query.fetchNextPage();
-    }
-  }
+  const data = items ?? queryItems ?? NO_ITEMS;
+  const handleEndReached = useNextPageLoader(query, data);
 
   function refreshList() {
     onRefresh?.();
@@ -74,7 +90,7 @@ export default function PagedList({
     <FlashList
       data={data}
       keyExtractor={getItemKey}
-      onEndReached={loadNextPage}
+      onEndReached={handleEndReached}
       onEndReachedThreshold={PREFETCH_DISTANCE_SCREENS}
       maintainVisibleContentPosition={POSITION_MAINTENANCE}
       keyboardShouldPersistTaps="handled"

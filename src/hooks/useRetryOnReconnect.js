@@ -3,12 +3,15 @@ import {useSelector} from 'react-redux';
 
 import {selectIsOnline} from '../store/connection/slice';
 
-/** Only a failed query refetches, so a list never reloads while it is being read. */
+/** Only the failed request is repeated, so a list never reloads while it is being read. */
 export function useRetryOnReconnect(query) {
   const isOnline = useSelector(selectIsOnline);
   const retryIfFailed = useEffectEvent(() => {
     if (query.error?.code === 'offline') {
-      query.refetch();
+      const retryRequest = query.isFetchNextPageError
+        ? query.fetchNextPage
+        : query.refetch;
+      retryRequest();
     }
   });
   useEffect(() => {

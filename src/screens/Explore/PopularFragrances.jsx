@@ -7,7 +7,7 @@ import {useRetryOnReconnect} from '../../hooks/useRetryOnReconnect';
 
 export default function PopularFragrances({query, title}) {
   useRetryOnReconnect(query);
-  if (query.isError) {
+  if (query.isError && !query.data) {
     return null;
   }
   return (
