@@ -18,7 +18,7 @@ import IconButton from '../../components/IconButton';
 import MediaSourceSheet from '../../components/MediaSourceSheet';
 import Notice from '../../components/Notice';
 import Text from '../../components/Text';
-import {addFragrance} from './useDraft';
+import {addFragrance} from '../../store/drafts/prefill';
 
 function CharacterCounter({draft}) {
   const remainingCount =

@@ -1,26 +1,22 @@
-import {MAX_POST_FRAGRANCES} from '@spritzfolk/rules/posts';
-import {appendTag} from '@spritzfolk/rules/tags';
-import {useEffect, useEffectEvent, useRef} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useEffect, useEffectEvent, useRef} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
+import {prefillDraft} from '../../store/drafts/prefill';
 import {
+  draftBlurred,
   draftChanged,
   draftDiscarded,
+  draftFocused,
   getDraftKey,
   selectDraft,
+  selectIsSubmitting,
   selectSubmission,
   submissionRequested,
 } from '../../store/drafts/slice';
 
-export function addFragrance(fragrances, fragrance) {
-  const isNew = fragrance && !fragrances.some(({id}) => id === fragrance.id);
-  return isNew
-    ? [...fragrances, fragrance].slice(0, MAX_POST_FRAGRANCES)
-    : fragrances;
-}
-
 /**
- * @param params The route's params. `fragrance`, `isSotd` and `tag` are added to the saved draft.
+ * @param params The route's params. `fragrance`, `isSotd` and `tag` prefill the draft.
  * @param onPublished Called once the draft has become a post.
  */
 export function useDraft(
@@ -31,21 +27,25 @@ export function useDraft(
   const draftKey = getDraftKey({replyToId, quoteOfId});
   const draft = useSelector(state => selectDraft(state, draftKey));
   const submission = useSelector(state => selectSubmission(state, draftKey));
-  const isSubmitting = submission?.progress !== undefined;
-  const updateDraft = changes => dispatch(draftChanged(draftKey, changes));
-
-  const applyParams = useEffectEvent(() =>
-    updateDraft({
-      text: tag ? `${appendTag(draft.text.trimEnd(), tag)} ` : draft.text,
-      isSotd: isSotd || draft.isSotd,
-      fragrances: addFragrance(draft.fragrances, fragrance),
-    }),
+  const isSubmitting = useSelector(state =>
+    selectIsSubmitting(state, draftKey),
   );
+
   useEffect(() => {
     if (fragrance || isSotd || tag) {
-      applyParams();
+      const revertPrefill = dispatch(
+        prefillDraft(draftKey, {fragrance, isSotd, tag}),
+      );
+      return revertPrefill;
     }
-  }, [fragrance, isSotd, tag]);
+  }, [dispatch, draftKey, fragrance, isSotd, tag]);
+
+  useFocusEffect(
+    useCallback(() => {
+      dispatch(draftFocused(draftKey));
+      return () => dispatch(draftBlurred());
+    }, [dispatch, draftKey]),
+  );
 
   const wasSubmittingRef = useRef(false);
   const handlePublished = useEffectEvent(onPublished);
@@ -60,7 +60,7 @@ export function useDraft(
     draft,
     submission,
     isSubmitting,
-    updateDraft,
+    updateDraft: changes => dispatch(draftChanged(draftKey, changes)),
     discardDraft: () => dispatch(draftDiscarded(draftKey)),
     submitDraft: () =>
       dispatch(submissionRequested({draftKey, replyToId, quoteOfId})),

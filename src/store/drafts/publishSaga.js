@@ -12,6 +12,7 @@ import {
   draftChanged,
   postPublished,
   selectDraft,
+  selectFocusedDraftKey,
   submissionFailed,
 } from './slice';
 import {uploadDraftAssets} from './uploadSaga';
@@ -96,15 +97,26 @@ function* addPostToLists(post) {
   }
 }
 
+function* reportFailure({draftKey, ...params}, errorMessage) {
+  yield put(submissionFailed({draftKey, errorMessage}));
+  // The Composer shows `errorMessage`, but it can be closed during an upload.
+  if (draftKey !== (yield select(selectFocusedDraftKey))) {
+    yield put(
+      toastShown({
+        message: 'Not posted. Your draft is saved.',
+        button: {label: 'Open draft', screen: 'Composer', params},
+      }),
+    );
+  }
+}
+
 function* publishDraft(submission) {
   const {draftKey, replyToId} = submission;
   const {post, isEarlierVersion} = yield call(sendDraft, submission);
   if (isEarlierVersion) {
     yield put(renewClientId(draftKey));
     yield put(entitiesReceived({posts: [post], syncedAt: Date.now()}));
-    yield put(
-      submissionFailed({draftKey, errorMessage: EARLIER_VERSION_MESSAGE}),
-    );
+    yield call(reportFailure, submission, EARLIER_VERSION_MESSAGE);
   } else {
     yield put(
       toastShown({
@@ -125,6 +137,6 @@ export function* handleSubmission({payload}) {
     yield put(draftChanged(draftKey, {mediaIdsByUri: {}}));
   }
   if (error) {
-    yield put(submissionFailed({draftKey, errorMessage: error.message}));
+    yield call(reportFailure, payload, error.message);
   }
 }

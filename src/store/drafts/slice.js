@@ -25,7 +25,7 @@ export function getDraftKey({replyToId, quoteOfId}) {
 const draftsSlice = createSlice({
   name: 'drafts',
   // A submission is `{progress}` while it runs and `{errorMessage}` if it failed.
-  initialState: {drafts: {}, submissions: {}},
+  initialState: {drafts: {}, submissions: {}, focusedKey: null},
   reducers: {
     draftsRestored(state, {payload: drafts}) {
       state.drafts = {...drafts, ...state.drafts};
@@ -42,6 +42,12 @@ const draftsSlice = createSlice({
     draftDiscarded(state, {payload: draftKey}) {
       delete state.drafts[draftKey];
       delete state.submissions[draftKey];
+    },
+    draftFocused(state, {payload: draftKey}) {
+      state.focusedKey = draftKey;
+    },
+    draftBlurred(state) {
+      state.focusedKey = null;
     },
     assetUploaded(state, {payload: {draftKey, uri, mediaId}}) {
       state.drafts[draftKey].mediaIdsByUri[uri] = mediaId;
@@ -66,8 +72,10 @@ const draftsSlice = createSlice({
 
 export const {
   assetUploaded,
+  draftBlurred,
   draftChanged,
   draftDiscarded,
+  draftFocused,
   draftsRestored,
   postPublished,
   submissionFailed,
@@ -80,5 +88,8 @@ export const selectDraft = (state, draftKey) =>
   selectDrafts(state)[draftKey] ?? EMPTY_DRAFT;
 export const selectSubmission = (state, draftKey) =>
   state.drafts.submissions[draftKey];
+export const selectIsSubmitting = (state, draftKey) =>
+  selectSubmission(state, draftKey)?.progress !== undefined;
+export const selectFocusedDraftKey = state => state.drafts.focusedKey;
 
 export default draftsSlice.reducer;
