@@ -48,6 +48,9 @@ export const spacing = {xs: 4, sm: 8, md: 12, gutter: 16, section: 20, xl: 32};
 export const radii = {control: 8, sheet: 16, round: 999};
 export const MIN_TOUCH_SIZE = 44;
 
+/** Limits on the system's font scale. `bar` is for text that has a fixed space. */
+export const maxFontScales = {body: 2, heading: 1.5, bar: 1.3};
+
 // Each name is both the file name (Android) and the PostScript name (iOS).
 export const fonts = {
   regular: 'Inter-Regular',

@@ -3,7 +3,7 @@ import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {colors, radii, spacing} from '../theme';
 import Button from './Button';
 import Overlay from './Overlay';
-import Text from './Text';
+import Text, {BarFontScale} from './Text';
 
 const MAX_HEIGHT_RATIO = 0.8;
 
@@ -26,40 +26,44 @@ export default function ConfirmDialog({
 
   return (
     <Overlay placement="center" onClose={onClose}>
-      <ScrollView
+      <View
         role="alertdialog"
         aria-label={title}
         aria-modal
-        alwaysBounceVertical={false}
-        style={[styles.dialog, {maxHeight}]}
-        contentContainerStyle={styles.content}>
-        <Text role="heading" variant="heading">
-          {title}
-        </Text>
-        <Text color="textSecondary">{message}</Text>
+        style={[styles.dialog, {maxHeight}]}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}>
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          <Text color="textSecondary">{message}</Text>
+        </ScrollView>
         <View style={styles.buttons}>
-          <Button
-            label={confirmLabel}
-            variant={isDestructive ? 'danger' : 'primary'}
-            onPress={handleConfirm}
-          />
-          <Button label={cancelLabel} variant="text" onPress={onClose} />
+          <BarFontScale>
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'danger' : 'primary'}
+              onPress={handleConfirm}
+            />
+            <Button label={cancelLabel} variant="text" onPress={onClose} />
+          </BarFontScale>
         </View>
-      </ScrollView>
+      </View>
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  dialog: {
-    flexGrow: 0,
-    borderRadius: radii.sheet,
-    backgroundColor: colors.background,
-  },
+  dialog: {borderRadius: radii.sheet, backgroundColor: colors.background},
   content: {
     gap: spacing.sm,
     padding: spacing.section,
-    paddingBottom: spacing.sm,
+    paddingBottom: spacing.md,
   },
-  buttons: {gap: spacing.xs, marginTop: spacing.md},
+  buttons: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.section,
+    paddingVertical: spacing.sm,
+  },
 });

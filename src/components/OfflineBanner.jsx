@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {selectIsOnline} from '../store/connection/slice';
-import {colors, spacing} from '../theme';
+import {colors, maxFontScales, spacing} from '../theme';
 import Icon from './Icon';
 import Text from './Text';
 
@@ -14,7 +14,10 @@ export default function OfflineBanner() {
   return (
     <View role="status" aria-live="polite" style={styles.banner}>
       <Icon name="cloud-off-outline" size={16} color="textInverse" />
-      <Text variant="label" color="textInverse">
+      <Text
+        variant="label"
+        color="textInverse"
+        maxFontSizeMultiplier={maxFontScales.bar}>
         Offline
       </Text>
     </View>

@@ -12,6 +12,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, spacing} from '../theme';
 import OfflineBanner from './OfflineBanner';
 import ScreenHeader from './ScreenHeader';
+import {BarFontScale} from './Text';
 import {useToastInset} from './ToastHost';
 
 function ScrollingBody({
@@ -93,7 +94,11 @@ export default function Screen({
             onLayout={event =>
               setFooterHeight(event.nativeEvent.layout.height)
             }>
-            {footer && <View style={styles.footer}>{footer}</View>}
+            {footer && (
+              <View style={styles.footer}>
+                <BarFontScale>{footer}</BarFontScale>
+              </View>
+            )}
           </View>
         }
         footerHeight={footerHeight}

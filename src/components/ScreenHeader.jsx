@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {spacing} from '../theme';
 import IconButton from './IconButton';
-import Text from './Text';
+import Text, {BarFontScale} from './Text';
 
 /** `children` replace the title. Without `onBack` there is no back button. */
 export default function ScreenHeader({
@@ -13,27 +13,29 @@ export default function ScreenHeader({
   children,
 }) {
   return (
-    <View style={styles.header}>
-      {onBack && (
-        <IconButton
-          icon={isModal ? 'close' : 'arrow-left'}
-          label={isModal ? 'Close' : 'Back'}
-          onPress={() => onBack()}
-        />
-      )}
-      <View style={[styles.content, !onBack && styles.contentWithoutBack]}>
-        {children}
-        {Boolean(title) && (
-          <Text
-            role="heading"
-            variant={onBack ? 'heading' : 'title'}
-            numberOfLines={1}>
-            {title}
-          </Text>
+    <BarFontScale>
+      <View style={styles.header}>
+        {onBack && (
+          <IconButton
+            icon={isModal ? 'close' : 'arrow-left'}
+            label={isModal ? 'Close' : 'Back'}
+            onPress={() => onBack()}
+          />
         )}
+        <View style={[styles.content, !onBack && styles.contentWithoutBack]}>
+          {children}
+          {Boolean(title) && (
+            <Text
+              role="heading"
+              variant={onBack ? 'heading' : 'title'}
+              numberOfLines={1}>
+              {title}
+            </Text>
+          )}
+        </View>
+        {actions}
       </View>
-      {actions}
-    </View>
+    </BarFontScale>
   );
 }
 

@@ -1,6 +1,6 @@
 import {StyleSheet, TextInput} from 'react-native';
 
-import {colors, MIN_TOUCH_SIZE, textStyles} from '../theme';
+import {colors, maxFontScales, MIN_TOUCH_SIZE, textStyles} from '../theme';
 import IconButton from './IconButton';
 import ScreenHeader from './ScreenHeader';
 
@@ -34,6 +34,7 @@ export default function SearchHeader({
         value={text}
         onChangeText={onChangeText}
         maxLength={MAX_SEARCH_LENGTH}
+        maxFontSizeMultiplier={maxFontScales.bar}
         autoFocus
         autoCapitalize="none"
         autoCorrect={false}

@@ -14,7 +14,7 @@ import {colors, radii, spacing} from '../theme';
 import IconButton from './IconButton';
 import Overlay from './Overlay';
 import SheetScrollView from './SheetScrollView';
-import Text from './Text';
+import Text, {BarFontScale} from './Text';
 
 const SLIDE_TIMING = {duration: 300};
 const DISMISS_DISTANCE = 80;
@@ -68,7 +68,11 @@ function SheetContent({title, onClose, footer, contentStyle, children}) {
       <SheetScrollView contentContainerStyle={[styles.content, contentStyle]}>
         {children}
       </SheetScrollView>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && (
+        <View style={styles.footer}>
+          <BarFontScale>{footer}</BarFontScale>
+        </View>
+      )}
     </Animated.View>
   );
 }

@@ -1,6 +1,23 @@
+import {createContext, useContext} from 'react';
 import {Text as NativeText} from 'react-native';
 
-import {colors, textStyles} from '../theme';
+import {colors, maxFontScales, textStyles} from '../theme';
+
+const MaxFontScaleContext = createContext(null);
+
+/** Limits the font scale of each `Text` in a bar, which would otherwise fill the screen. */
+export function BarFontScale({children}) {
+  return (
+    <MaxFontScaleContext value={maxFontScales.bar}>
+      {children}
+    </MaxFontScaleContext>
+  );
+}
+
+function getMaxFontScale(variant) {
+  const isLarge = textStyles[variant].fontSize > textStyles.body.fontSize;
+  return isLarge ? maxFontScales.heading : maxFontScales.body;
+}
 
 /**
  * @param variant A key of `textStyles`.
@@ -13,6 +30,8 @@ export default function Text({
   style,
   ...props
 }) {
+  const maxFontScale =
+    useContext(MaxFontScaleContext) ?? getMaxFontScale(variant);
   return (
     <NativeText
       style={[
@@ -20,7 +39,7 @@ export default function Text({
         {color: colors[color], textAlign: align},
         style,
       ]}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScale}
       {...props}
     />
   );

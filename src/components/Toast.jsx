@@ -8,6 +8,7 @@ import {useDispatch, useSelector} from 'react-redux';
 
 import {useAnnouncement} from '../hooks/useAnnouncement';
 import {selectToast, toastDismissed} from '../store/toast/slice';
+import {maxFontScales} from '../theme';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_BUTTON_MS = 7000;
@@ -54,7 +55,14 @@ export default function Toast({bottomInset, hasOverlay}) {
       key={id}
       visible
       duration={button ? DURATION_WITH_BUTTON_MS : DURATION_MS}
-      action={button && {label: button.label, onPress: handleButtonPress}}
+      action={
+        button && {
+          label: button.label,
+          onPress: handleButtonPress,
+          maxFontSizeMultiplier: maxFontScales.bar,
+        }
+      }
+      maxFontSizeMultiplier={maxFontScales.bar}
       onDismiss={() => dispatch(toastDismissed(id))}
       wrapperStyle={[styles.wrapper, position]}>
       {message}

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import Svg, {Polygon} from 'react-native-svg';
 
-import {colors, spacing} from '../../theme';
+import {colors, maxFontScales, spacing} from '../../theme';
 import Text from '../Text';
 
 const HEIGHT = 22;
@@ -11,7 +11,10 @@ export default function Flag({label, color = 'primary', isAtBottom = false}) {
   return (
     <View style={[styles.flag, isAtBottom ? styles.bottom : styles.top]}>
       <View style={[styles.body, {backgroundColor: colors[color]}]}>
-        <Text variant="eyebrow" color="textInverse" maxFontSizeMultiplier={1.3}>
+        <Text
+          variant="eyebrow"
+          color="textInverse"
+          maxFontSizeMultiplier={maxFontScales.bar}>
           {label}
         </Text>
       </View>

@@ -2,7 +2,7 @@ import {formatFragranceName} from '@spritzfolk/rules/fragrances';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {spacing} from '../../theme';
+import {maxFontScales, spacing} from '../../theme';
 import Text from '../Text';
 import Touchable from '../Touchable';
 import Flag from './Flag';
@@ -34,7 +34,10 @@ function FragranceCard({
         <Text variant="eyebrow" color="textSecondary" numberOfLines={1}>
           {fragrance.house}
         </Text>
-        <Text variant="label" numberOfLines={2}>
+        <Text
+          variant="label"
+          numberOfLines={2}
+          maxFontSizeMultiplier={maxFontScales.heading}>
           {formatFragranceName(fragrance)}
         </Text>
         {children}

@@ -5,6 +5,7 @@ import {colors} from '../../theme';
 import FullScreenOverlay from '../FullScreenOverlay';
 import OfflineBanner from '../OfflineBanner';
 import SearchHeader from '../SearchHeader';
+import {BarFontScale} from '../Text';
 import FragranceSearchResults from './FragranceSearchResults';
 
 // The text is state of this component, inside the portal: a portal passes props
@@ -28,7 +29,9 @@ function PickerContent({initialText, renderFooter, onPick, onClose}) {
       <OfflineBanner />
       <FragranceSearchResults searchText={searchText} onPress={handlePick} />
       {renderFooter && (
-        <View style={styles.footer}>{renderFooter(searchText)}</View>
+        <View style={styles.footer}>
+          <BarFontScale>{renderFooter(searchText)}</BarFontScale>
+        </View>
       )}
     </>
   );

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
+import {useIsStackedLayout} from '../../hooks/useIsStackedLayout';
 import {spacing} from '../../theme';
 import Text from '../Text';
 import Touchable from '../Touchable';
@@ -14,12 +15,13 @@ export default function MemberIdentity({
   isCompact,
   onPress,
 }) {
+  const isStacked = useIsStackedLayout();
   const Container = onPress ? Touchable : View;
   return (
     <Container onPress={onPress} style={styles.identity}>
       <Avatar member={member} size={avatarSize} />
       <View style={styles.texts}>
-        <MemberName member={member} isCompact={isCompact} />
+        <MemberName member={member} isCompact={isCompact || isStacked} />
         <View style={styles.secondLine}>
           <Text
             variant="caption"

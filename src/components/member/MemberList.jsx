@@ -2,6 +2,7 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
+import {useIsStackedLayout} from '../../hooks/useIsStackedLayout';
 import {selectMember} from '../../store/entities/selectors';
 import {spacing} from '../../theme';
 import PagedList from '../PagedList';
@@ -12,9 +13,12 @@ import {useOpenMember} from './useOpenMember';
 
 /** `children` is the row's button. */
 export function MemberRow({member, onPress, children}) {
+  const isStacked = useIsStackedLayout();
   return (
-    <View style={styles.row}>
-      <MemberIdentity member={member} isCompact onPress={onPress} />
+    <View style={[styles.row, isStacked && styles.stacked]}>
+      <View style={[styles.identity, !isStacked && styles.fill]}>
+        <MemberIdentity member={member} isCompact onPress={onPress} />
+      </View>
       {children}
     </View>
   );
@@ -56,5 +60,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: 10,
   },
+  stacked: {flexDirection: 'column', alignItems: 'stretch'},
+  identity: {flexDirection: 'row'},
+  fill: {flex: 1},
   button: {minWidth: 92},
 });

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {StatusBar, StyleSheet, View} from 'react-native';
+import {ScrollView, StatusBar, StyleSheet, View} from 'react-native';
 import Video from 'react-native-video';
 
 import {useDevice} from '../../device/DeviceContext';
@@ -61,13 +61,15 @@ export default function MediaViewer({media, initialIndex, onClose}) {
           </View>
         ))}
       </Pager>
-      <Text
-        variant="detail"
-        color="textInverse"
-        align="center"
-        style={styles.altText}>
-        {media[index].altText}
-      </Text>
+      <ScrollView style={styles.altTextArea} alwaysBounceVertical={false}>
+        <Text
+          variant="detail"
+          color="textInverse"
+          align="center"
+          style={styles.altText}>
+          {media[index].altText}
+        </Text>
+      </ScrollView>
     </FullScreenOverlay>
   );
 }
@@ -81,5 +83,6 @@ const styles = StyleSheet.create({
   },
   pager: {flex: 1},
   video: {width: '100%', height: '100%'},
+  altTextArea: {flexGrow: 0, maxHeight: '25%'},
   altText: {minHeight: 56, padding: spacing.gutter},
 });

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {formatCount, formatQuantity} from '../../format';
 import {useShareLink} from '../../hooks/useShareLink';
 import {useToggle} from '../../hooks/useToggle';
-import {MIN_TOUCH_SIZE, spacing} from '../../theme';
+import {maxFontScales, MIN_TOUCH_SIZE, spacing} from '../../theme';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
 import Text from '../Text';
@@ -17,7 +17,10 @@ function CountButton({icon, label, count, color = 'textSecondary', onPress}) {
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.countButton}>
       <Icon name={icon} size={ICON_SIZE} color={color} />
-      <Text variant="label" color={color} maxFontSizeMultiplier={1.3}>
+      <Text
+        variant="label"
+        color={color}
+        maxFontSizeMultiplier={maxFontScales.bar}>
         {count > 0 ? formatCount(count) : ''}
       </Text>
     </Touchable>

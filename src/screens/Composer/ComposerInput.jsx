@@ -6,7 +6,7 @@ import {useDebounce} from 'use-debounce';
 import Chip, {ChipGroup} from '../../components/Chip';
 import {SEARCH_DEBOUNCE_MS} from '../../hooks/useSearchText';
 import {useSearchTagsQuery} from '../../queries/search';
-import {colors, fonts} from '../../theme';
+import {colors, fonts, maxFontScales} from '../../theme';
 
 const MAX_SUGGESTIONS = 5;
 
@@ -54,6 +54,7 @@ export default function ComposerInput({
         readOnly={isReadOnly}
         multiline
         autoFocus
+        maxFontSizeMultiplier={maxFontScales.body}
         style={styles.input}
       />
       {partialTag && (

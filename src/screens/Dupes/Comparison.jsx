@@ -14,6 +14,7 @@ import RadarChart from '../../components/RadarChart';
 import Section from '../../components/Section';
 import Skeleton, {SkeletonBlock} from '../../components/skeleton/Skeleton';
 import Text from '../../components/Text';
+import {useIsStackedLayout} from '../../hooks/useIsStackedLayout';
 import {colors, radii, spacing} from '../../theme';
 import Differences from './Differences';
 import EstimateNote from './EstimateNote';
@@ -41,6 +42,7 @@ export default function Comparison({original, dupe}) {
   const comparison = compareFragrances(original, alternative);
   const sharedNotes = comparison.notes.shared;
   const hasProFigures = matchPct !== undefined;
+  const figureStyle = [styles.figure, useIsStackedLayout() && styles.fullWidth];
 
   return (
     <>
@@ -60,14 +62,14 @@ export default function Comparison({original, dupe}) {
             label="Match"
             variant="title"
             color="primary"
-            style={styles.figure}
+            style={figureStyle}
           />
           <Figure
             value={formatMoney(savings)}
             label={`Saved per ${SAVINGS_SIZE_ML} ml`}
             variant="title"
             color="success"
-            style={styles.figure}
+            style={figureStyle}
           />
         </View>
       )}
@@ -115,15 +117,17 @@ export function ComparisonSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  columns: {flexDirection: 'row', gap: spacing.md},
+  columns: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
   column: {flex: 1},
   figure: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     padding: spacing.md,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.control,
   },
+  fullWidth: {flexBasis: '100%'},
   skeleton: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -8,6 +8,7 @@ import FragranceTile from '../../components/fragrance/FragranceTile';
 import Skeleton, {SkeletonBlock} from '../../components/skeleton/Skeleton';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
+import {useIsStackedLayout} from '../../hooks/useIsStackedLayout';
 import {colors, spacing} from '../../theme';
 import KnownAlternativeBadge from './KnownAlternativeBadge';
 
@@ -17,6 +18,7 @@ const TILE_SIZE = 112;
 function DupeCard({dupe, onPress}) {
   const {fragrance, sharedAccords, isKnownAlternative, matchPct, savings} =
     dupe;
+  const isStacked = useIsStackedLayout();
   return (
     <Touchable onPress={() => onPress(fragrance)} style={styles.card}>
       <FragranceTile fragrance={fragrance} size={TILE_SIZE}>
@@ -24,7 +26,7 @@ function DupeCard({dupe, onPress}) {
           <Flag label={`${matchPct}% match`} isAtBottom />
         )}
       </FragranceTile>
-      <View style={styles.texts}>
+      <View style={[styles.texts, isStacked && styles.fullWidth]}>
         <Text variant="eyebrow" color="textSecondary" numberOfLines={1}>
           {fragrance.house}
         </Text>
@@ -61,6 +63,7 @@ export function DupeSkeleton() {
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'flex-start',
     gap: spacing.md,
     marginHorizontal: spacing.gutter,
@@ -68,7 +71,8 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
-  texts: {flex: 1, gap: 2},
+  texts: {flexGrow: 1, flexBasis: 0, gap: 2},
+  fullWidth: {flexBasis: '100%'},
   skeletonTexts: {flex: 1, gap: spacing.md, paddingTop: spacing.xs},
 });
 

@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import Icon from '../../components/Icon';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
+import {useIsStackedLayout} from '../../hooks/useIsStackedLayout';
 import {colors, radii, spacing} from '../../theme';
 
 const ICONS = {
@@ -16,13 +17,14 @@ const ICONS = {
 
 export default function FeaturedTags() {
   const navigation = useNavigation();
+  const isStacked = useIsStackedLayout();
   return (
     <View style={styles.grid}>
       {FEATURED_TAGS.map(({tag, description}) => (
         <Touchable
           key={tag}
           onPress={() => navigation.push('Tag', {tag})}
-          style={styles.tile}>
+          style={[styles.tile, isStacked && styles.fullWidth]}>
           <Icon name={ICONS[tag]} color="primary" />
           <Text variant="bodyBold">{formatTag(tag)}</Text>
           <Text variant="caption" color="textSecondary">
@@ -49,4 +51,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.primaryTint,
   },
+  fullWidth: {flexBasis: '100%'},
 });

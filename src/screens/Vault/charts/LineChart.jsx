@@ -89,5 +89,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.md,
   },
-  caption: {flexShrink: 1},
+  caption: {flex: 1},
 });

@@ -12,13 +12,17 @@ import FragranceRow from '../../../components/fragrance/FragranceRow';
 import SwitchRow from '../../../components/SwitchRow';
 import Text from '../../../components/Text';
 import TextField from '../../../components/TextField';
-import {spacing} from '../../../theme';
+import {useIsStackedLayout} from '../../../hooks/useIsStackedLayout';
+import {maxFontScales, spacing} from '../../../theme';
 import VaultFragrancePicker from '../VaultFragrancePicker';
 import FillField from './FillField';
 import SizeField from './SizeField';
 
 const CHANGE_LABEL = (
-  <Text variant="label" color="primary">
+  <Text
+    variant="label"
+    color="primary"
+    maxFontSizeMultiplier={maxFontScales.bar}>
     Change
   </Text>
 );
@@ -26,6 +30,7 @@ const CHANGE_LABEL = (
 export default function BottleFields({form}) {
   const {values, fields, errors, setValue, getInputProps} = form;
   const [isPicking, setIsPicking] = useState(false);
+  const isStacked = useIsStackedLayout();
   return (
     <>
       <FragranceRow
@@ -42,12 +47,12 @@ export default function BottleFields({form}) {
       />
       <SizeField form={form} />
       <FillField form={form} />
-      <View style={styles.priceRow}>
+      <View style={isStacked ? styles.priceColumn : styles.priceRow}>
         <TextField
           label="Purchase price"
           hint="For cost per wear. Optional."
           inputMode="decimal"
-          style={styles.price}
+          style={!isStacked && styles.price}
           {...getInputProps('price')}
         />
         <TextField
@@ -60,7 +65,7 @@ export default function BottleFields({form}) {
           autoCapitalize="characters"
           autoCorrect={false}
           selectTextOnFocus
-          style={styles.currency}
+          style={!isStacked && styles.currency}
           {...getInputProps('currency')}
         />
       </View>
@@ -96,6 +101,7 @@ export default function BottleFields({form}) {
 const styles = StyleSheet.create({
   flushRow: {paddingHorizontal: 0, paddingVertical: 0},
   priceRow: {flexDirection: 'row', gap: spacing.md},
+  priceColumn: {gap: spacing.section},
   price: {flex: 3},
   currency: {flex: 2},
 });
