@@ -1,5 +1,5 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useEffect, useEffectEvent, useRef} from 'react';
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, useEffectEvent, useRef} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {prefillDraft} from '../../store/drafts/prefill';
@@ -17,13 +17,14 @@ import {
 
 /**
  * @param params The route's params. `fragrance`, `isSotd` and `tag` prefill the draft.
- * @param onPublished Called once the draft has become a post.
+ * @param onPublished Called once the draft has become a post and the screen is focused.
  */
 export function useDraft(
   {replyToId, quoteOfId, fragrance, isSotd, tag},
   onPublished,
 ) {
   const dispatch = useDispatch();
+  const isFocused = useIsFocused();
   const draftKey = getDraftKey({replyToId, quoteOfId});
   const draft = useSelector(state => selectDraft(state, draftKey));
   const submission = useSelector(state => selectSubmission(state, draftKey));
@@ -40,21 +41,24 @@ export function useDraft(
     }
   }, [dispatch, draftKey, fragrance, isSotd, tag]);
 
-  useFocusEffect(
-    useCallback(() => {
+  useEffect(() => {
+    if (isFocused) {
       dispatch(draftFocused(draftKey));
       return () => dispatch(draftBlurred());
-    }, [dispatch, draftKey]),
-  );
+    }
+  }, [dispatch, draftKey, isFocused]);
 
   const wasSubmittingRef = useRef(false);
   const handlePublished = useEffectEvent(onPublished);
   useEffect(() => {
+    if (!isFocused) {
+      return;
+    }
     if (wasSubmittingRef.current && !submission) {
       handlePublished();
     }
     wasSubmittingRef.current = isSubmitting;
-  }, [submission, isSubmitting]);
+  }, [submission, isSubmitting, isFocused]);
 
   return {
     draft,

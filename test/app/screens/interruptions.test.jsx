@@ -1,3 +1,4 @@
+import {buildAppLink} from '@spritzfolk/rules/links';
 import {PAGE_SIZE} from '@spritzfolk/rules/posts';
 import {
   cleanup,
@@ -9,7 +10,13 @@ import {RefreshControl} from 'react-native';
 
 import {getMemberKey, readJson} from '../../../src/store/storage';
 import {createError} from '../../fakeApi/errors';
-import {fakeApi, fillField, renderApp, tapButton} from '../support/renderApp';
+import {
+  device,
+  fakeApi,
+  fillField,
+  renderApp,
+  tapButton,
+} from '../support/renderApp';
 
 const FIRST_PAGE_REQUEST = 'GET /feeds/for-you';
 const SECOND_PAGE_REQUEST = `${FIRST_PAGE_REQUEST}?cursor=${PAGE_SIZE}`;
@@ -28,6 +35,14 @@ function deferRequests(deferredLine) {
   );
   fakeApi.intercept(requestLine => requestLine === deferredLine && promise);
   return deferred;
+}
+
+function failRequests(failedLine) {
+  fakeApi.intercept(requestLine => {
+    if (requestLine === failedLine) {
+      throw createError(503, 'unavailable', 'Try again in a moment.');
+    }
+  });
 }
 
 function countRequests(requestLine) {
@@ -93,6 +108,25 @@ describe('the Composer', () => {
     );
   });
 
+  test('does not close a screen that a push opened during the submission', async () => {
+    const creation = deferRequests('POST /posts');
+    await renderApp(member);
+    await tapButton('New post');
+    await fillField('Post text', 'Vetiver weather');
+    await tapButton(/^Post$/);
+    const [handleMessage] = device.push.onMessage.mock.lastCall;
+    handleMessage({
+      type: 'reply',
+      isOpened: true,
+      url: buildAppLink('tag', 'oud'),
+    });
+    await screen.findByText('No posts with this tag yet');
+    creation.resolve();
+    await screen.findByText('Posted');
+    await waitForRequestCount('GET /tags/oud/posts', 2);
+    expect(screen.getByText('No posts with this tag yet')).toBeOnTheScreen();
+  });
+
   test('saves no prefilled tag when it is closed without an edit', async () => {
     await renderApp(member, 'tags/oud');
     await tapButton('Write the first');
@@ -142,12 +176,19 @@ test('Explore keeps its fragrances when a refresh fails', async () => {
   await waitFor(() =>
     expect(screen.queryAllByLabelText('Loading')).toHaveLength(0),
   );
-  fakeApi.intercept(requestLine => {
-    if (requestLine.endsWith('tier=designer')) {
-      throw createError(503, 'unavailable', 'Try again in a moment.');
-    }
-  });
+  failRequests('GET /popular-fragrances?tier=designer');
   fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
   await screen.findByText('Try again in a moment.');
   expect(screen.getByText('Designer favourites')).toBeOnTheScreen();
+});
+
+test('a failed search drops the results of the previous text', async () => {
+  await renderApp(member);
+  await tapButton('Search');
+  await fillField('Search Spritzfolk', `@${member.handle}`);
+  await screen.findByText(`@${member.handle}`);
+  failRequests('GET /search?type=people&q=other');
+  await fillField('Search Spritzfolk', 'other');
+  await screen.findByText('That didn’t load');
+  expect(screen.queryByText(`@${member.handle}`)).not.toBeOnTheScreen();
 });
