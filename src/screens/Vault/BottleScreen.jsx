@@ -11,8 +11,9 @@ import BottleActionBar from './bottle/BottleActionBar';
 import BottleActions from './bottle/BottleActions';
 import BottleDetails from './bottle/BottleDetails';
 import {formatFullDay} from './captions';
-import {useSyncWhileFocused, useToday} from './hooks';
 import MissingBottle from './MissingBottle';
+import {useSyncWhileFocused} from './useSyncWhileFocused';
+import {useToday} from './useToday';
 import {VaultScreenBoundary} from './VaultBoundary';
 
 const POSITION_MAINTENANCE = {disabled: true};

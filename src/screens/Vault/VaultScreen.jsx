@@ -4,10 +4,11 @@ import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import SearchHeader from '../../components/SearchHeader';
 import ExportSheet from '../VaultImport/ExportSheet';
-import {useAndroidBack, useSyncWhileFocused} from './hooks';
 import Shelf from './shelf/Shelf';
 import {DEFAULT_VIEW} from './shelf/shelfView';
 import SyncStatusBar from './shelf/SyncStatusBar';
+import {useAndroidBack} from './useAndroidBack';
+import {useSyncWhileFocused} from './useSyncWhileFocused';
 import VaultBoundary from './VaultBoundary';
 
 /** The Scan tab: the hub of the Vault and the Dupe Finder. */

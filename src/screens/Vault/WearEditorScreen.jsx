@@ -17,7 +17,7 @@ import {selectBottle} from '../../store/vault/selectors';
 import WearCalendar from './bottle/WearCalendar';
 import {formatFullDay} from './captions';
 import {pickChangedFields} from './editor/bottleForm';
-import {useToday} from './hooks';
+import {useToday} from './useToday';
 
 function parseFormValues(values) {
   return {fields: values, errors: {note: validateWearNote(values.note)}};

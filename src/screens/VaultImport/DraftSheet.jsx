@@ -1,42 +1,51 @@
 import {parseFill, parsePrice, parseSize} from '@spritzfolk/rules/bottleInput';
-import {useState} from 'react';
 
 import Button from '../../components/Button';
 import Chip, {ChipGroup} from '../../components/Chip';
 import Sheet from '../../components/Sheet';
 import Text from '../../components/Text';
 import TextField from '../../components/TextField';
+import {useForm} from '../../hooks/useForm';
 import {describeRow} from './describeDraft';
 import {convertToBottle} from './drafts';
 
-function DraftForm({draft, onChange, onSearch, onClose}) {
-  const {sizeMl, fillPct, purchasePrice, currency} = convertToBottle(draft);
-  const [texts, setTexts] = useState({
+function createFormValues({sizeMl, fillPct, purchasePrice}) {
+  return {
     size: String(sizeMl),
     fill: String(fillPct),
     price: String(purchasePrice ?? ''),
-  });
-  const [showsErrors, setShowsErrors] = useState(false);
-  const results = {
-    size: parseSize(texts.size),
-    fill: parseFill(texts.fill),
-    price: parsePrice(texts.price, currency),
   };
+}
+
+function parseFormValues(values, currency) {
+  const size = parseSize(values.size);
+  const fill = parseFill(values.fill);
+  const price = parsePrice(values.price, currency);
+  return {
+    fields: {
+      sizeMl: size.value,
+      fillPct: fill.value,
+      purchasePrice: price.value?.amount,
+      currency: price.value?.currency,
+    },
+    errors: {size: size.error, fill: fill.error, price: price.error},
+  };
+}
+
+function DraftForm({draft, onChange, onSearch, onClose}) {
+  const bottle = convertToBottle(draft);
+  const {currency} = bottle;
+  const form = useForm(
+    () => createFormValues(bottle),
+    values => parseFormValues(values, currency),
+  );
 
   /** Returns false, and shows the errors, when a field is invalid. */
   function saveForm(otherChanges) {
-    if (Object.values(results).some(({error}) => error)) {
-      setShowsErrors(true);
+    if (!form.validateForm()) {
       return false;
     }
-    onChange(draft.id, {
-      sizeMl: results.size.value,
-      fillPct: results.fill.value,
-      purchasePrice: results.price.value.amount,
-      currency: results.price.value.currency,
-      isEdited: true,
-      ...otherChanges,
-    });
+    onChange(draft.id, {...form.fields, isEdited: true, ...otherChanges});
     onClose();
     return true;
   }
@@ -46,9 +55,7 @@ function DraftForm({draft, onChange, onSearch, onClose}) {
       label={label}
       inputMode={inputMode}
       selectTextOnFocus
-      value={texts[name]}
-      errorMessage={showsErrors ? results[name].error : null}
-      onChangeText={text => setTexts({...texts, [name]: text})}
+      {...form.getInputProps(name)}
     />
   );
 

@@ -53,9 +53,9 @@ export function listTabItems(drafts, tabKey) {
   return Object.entries(GROUPS)
     .filter(([, {tab}]) => tab === tabKey)
     .flatMap(([id, header]) => {
-      const members = drafts.filter(({group}) => group === id);
-      return members.length > 0
-        ? [{id, isHeader: true, drafts: members, ...header}, ...members]
+      const groupDrafts = drafts.filter(({group}) => group === id);
+      return groupDrafts.length > 0
+        ? [{id, isHeader: true, drafts: groupDrafts, ...header}, ...groupDrafts]
         : [];
     });
 }

@@ -8,7 +8,7 @@ import {useRequireFreeSlot} from '../../../hooks/useAddToVault';
 import {useToast} from '../../../hooks/useToast';
 import {updateBottle, wearsRequested} from '../../../store/vault/actions';
 import {spacing} from '../../../theme';
-import {useComposeSotd} from '../hooks';
+import {useComposeSotd} from '../useComposeSotd';
 
 function OwnButton({bottle}) {
   const dispatch = useDispatch();

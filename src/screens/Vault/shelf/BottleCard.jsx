@@ -21,7 +21,7 @@ import {
   getDrawnFillPct,
 } from '../captions';
 import FillGauge from '../FillGauge';
-import {useComposeSotd} from '../hooks';
+import {useComposeSotd} from '../useComposeSotd';
 
 export const CARD_PADDING = spacing.md / 2;
 

@@ -9,7 +9,7 @@ import PullToRefresh from '../../../components/PullToRefresh';
 import {selectBottles, selectVault} from '../../../store/vault/selectors';
 import {refreshRequested} from '../../../store/vault/slice';
 import {spacing} from '../../../theme';
-import {useToday} from '../hooks';
+import {useToday} from '../useToday';
 import AddBottleButton from './AddBottleButton';
 import BottleCard, {CARD_PADDING} from './BottleCard';
 import EmptyShelf from './EmptyShelf';

@@ -15,7 +15,7 @@ import {selectIsPro} from '../../../store/session/slice';
 import {selectOwnedBottles, selectVault} from '../../../store/vault/selectors';
 import {colors, MIN_TOUCH_SIZE, radii, spacing} from '../../../theme';
 import LineChart from '../charts/LineChart';
-import {useToday} from '../hooks';
+import {useToday} from '../useToday';
 
 const CHART_TITLE = `${VALUE_HISTORY_DAYS}-day value chart`;
 

@@ -1,0 +1,21 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback} from 'react';
+import {BackHandler, Platform} from 'react-native';
+
+/** While `isEnabled`, Android's back button calls `onBack` instead of leaving the tab. */
+export function useAndroidBack(isEnabled, onBack) {
+  useFocusEffect(
+    useCallback(() => {
+      if (isEnabled && Platform.OS === 'android') {
+        const subscription = BackHandler.addEventListener(
+          'hardwareBackPress',
+          () => {
+            onBack();
+            return true;
+          },
+        );
+        return () => subscription.remove();
+      }
+    }, [isEnabled, onBack]),
+  );
+}
