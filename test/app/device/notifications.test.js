@@ -19,7 +19,6 @@ const handler = jest.fn();
 let push;
 
 beforeEach(() => {
-  jest.clearAllMocks();
   notifee.getInitialNotification.mockResolvedValue(null);
   notifee.requestPermission.mockResolvedValue({
     authorizationStatus: AuthorizationStatus.AUTHORIZED,

@@ -2,7 +2,14 @@ import {buildAppLink, buildLinkPath} from '@spritzfolk/rules/links';
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {DeviceEventEmitter, Linking, Platform} from 'react-native';
 
-import {fakeApi, fillField, renderApp, tapButton} from '../support/renderApp';
+import {
+  expectLabel,
+  expectRole,
+  fakeApi,
+  fillField,
+  renderApp,
+  tapButton,
+} from '../support/renderApp';
 
 const urlListeners = new Set();
 let reader, post;
@@ -17,7 +24,8 @@ beforeEach(async () => {
   post = await author.createPost('Smoky today');
 });
 
-function receivePostLink() {
+async function receivePostLink() {
+  await waitFor(() => expect(urlListeners.size).toBe(1));
   const url = buildAppLink('post', post.id);
   act(() => urlListeners.forEach(listener => listener({url})));
 }
@@ -25,20 +33,20 @@ function receivePostLink() {
 async function signIn() {
   await fillField('E-mail', reader.email);
   await tapButton('Send me a code');
-  await screen.findByLabelText('Sign-in code');
+  await expectLabel('Sign-in code');
   await fillField('Sign-in code', fakeApi.state.codes.get(reader.email));
 }
 
 async function openFragrancePicker() {
   await tapButton('New post');
   await tapButton('Tag a fragrance');
-  await screen.findByLabelText('Choose a fragrance');
+  await expectLabel('Choose a fragrance');
 }
 
 async function expectPostAboveHome() {
-  expect(await screen.findByRole('heading', {name: 'Post'})).toBeOnTheScreen();
+  await expectRole('heading', 'Post');
   await tapButton('Back');
-  expect(await screen.findByRole('tab', {name: 'For you'})).toBeOnTheScreen();
+  await expectRole('tab', 'For you');
 }
 
 describe('links', () => {
@@ -50,8 +58,8 @@ describe('links', () => {
 
   test('a link received on the sign-in screen opens after sign-in', async () => {
     await renderApp(null);
-    await screen.findByLabelText('E-mail');
-    receivePostLink();
+    await expectLabel('E-mail');
+    await receivePostLink();
     await signIn();
     await expectPostAboveHome();
   });
@@ -59,8 +67,8 @@ describe('links', () => {
   test('a linked screen is not covered by the previous screen’s overlay', async () => {
     await renderApp(reader);
     await openFragrancePicker();
-    receivePostLink();
-    await screen.findByRole('heading', {name: 'Post'});
+    await receivePostLink();
+    await expectRole('heading', 'Post');
     expect(screen.queryByLabelText('Choose a fragrance')).toBeNull();
   });
 });
@@ -73,7 +81,7 @@ describe('overlays', () => {
       expect(screen.queryByLabelText('Post text')).toBeNull(),
     );
     await tapButton('Back');
-    expect(await screen.findByLabelText('Post text')).toBeOnTheScreen();
+    await expectLabel('Post text');
   });
 
   test('a full-screen overlay stretches Paper’s surface', async () => {
@@ -89,7 +97,7 @@ describe('overlays', () => {
       await renderApp(reader);
       await openFragrancePicker();
       act(() => DeviceEventEmitter.emit('hardwareBackPress'));
-      expect(await screen.findByLabelText('Post text')).toBeOnTheScreen();
+      await expectLabel('Post text');
     });
   }
 });

@@ -36,8 +36,6 @@ jest.mock('react-native-permissions', () =>
 );
 jest.mock('react-native-share', () => ({open: jest.fn()}));
 
-beforeEach(() => jest.clearAllMocks());
-
 describe('permissions', () => {
   test.each([
     [RESULTS.GRANTED, 'granted'],

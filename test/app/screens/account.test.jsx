@@ -1,17 +1,21 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import {
+  expectRole,
+  expectText,
   fakeApi,
   fillField,
+  fireByLabel,
   renderApp,
   tap,
+  tapBottomTab,
   tapButton,
 } from '../support/renderApp';
 
 async function requestCode(email) {
   await fillField('E-mail', email);
   await tapButton('Send me a code');
-  await screen.findByText('Check your e-mail');
+  await expectText('Check your e-mail');
   return fakeApi.mailbox.findLatestCode(email);
 }
 
@@ -25,23 +29,21 @@ describe('sign-in', () => {
   test('a malformed address is explained and not sent', async () => {
     await fillField('E-mail', 'not an address');
     await tapButton('Send me a code');
-    expect(
-      await screen.findByText(/Enter an e-mail address/),
-    ).toBeOnTheScreen();
+    await expectText(/Enter an e-mail address/);
     expect(fakeApi.requests).toEqual([]);
   });
 
   test('a wrong code shows the server’s message', async () => {
     await requestCode('newcomer@example.com');
     await fillField('Sign-in code', '000000');
-    expect(await screen.findByText(/That code is wrong/)).toBeOnTheScreen();
+    await expectText(/That code is wrong/);
   });
 
   test('Profile setup reports a taken handle while typing', async () => {
     await fakeApi.createMember({handle: 'oud_fan'});
     await signIn('newcomer@example.com');
     await fillField('Handle', 'Oud_Fan');
-    expect(await screen.findByText('That handle is taken.')).toBeOnTheScreen();
+    await expectText('That handle is taken.');
   });
 
   test('Profile setup requires accepting the policy', async () => {
@@ -49,9 +51,7 @@ describe('sign-in', () => {
     await fillField('Name', 'Oud Fan');
     await fillField('Handle', 'oud_fan');
     await tapButton('Join Spritzfolk');
-    expect(
-      await screen.findByText('Accept the community policy to continue.'),
-    ).toBeOnTheScreen();
+    await expectText('Accept the community policy to continue.');
     expect(fakeApi.requests).not.toContain('PATCH /me');
   });
 });
@@ -66,9 +66,7 @@ describe('a signed-in member', () => {
     await renderApp(member, 'profile');
     await tapButton('Edit profile');
     await fillField('Bio', `${'a'.repeat(160)}👨‍👩‍👧‍👦`);
-    expect(
-      await screen.findByText('Keep your bio to 160 characters.'),
-    ).toBeOnTheScreen();
+    await expectText('Keep your bio to 160 characters.');
   });
 
   test('is asked before leaving unsaved profile edits', async () => {
@@ -76,7 +74,7 @@ describe('a signed-in member', () => {
     await tapButton('Edit profile');
     await fillField('Bio', 'Mostly vetiver');
     await tapButton('Back');
-    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+    await expectText('Discard changes?');
   });
 
   test('can list their followers', async () => {
@@ -84,14 +82,12 @@ describe('a signed-in member', () => {
     await follower.put(`/users/${member.id}/follow`);
     await renderApp(member, 'profile');
     await tapButton('1 follower');
-    expect(
-      await screen.findByRole('button', {name: 'Follow Follower'}),
-    ).toBeOnTheScreen();
+    await expectRole('button', 'Follow Follower');
   });
 
   test('can switch one kind of push off', async () => {
     await renderApp(member, 'settings');
-    fireEvent(await screen.findByLabelText('Likes'), 'valueChange', false);
+    await fireByLabel('Likes', 'valueChange', false);
     await waitFor(async () =>
       expect((await member.get('/me')).notifPrefs).toEqual({
         replies: true,
@@ -107,9 +103,7 @@ describe('a signed-in member', () => {
     await renderApp(member, 'settings');
     await tapButton('Blocked members');
     await tapButton(`Unblock @${blocked.handle}`);
-    expect(
-      await screen.findByText('You haven’t blocked anyone'),
-    ).toBeOnTheScreen();
+    await expectText('You haven’t blocked anyone');
   });
 
   test('leaves no draft or cache to the next member', async () => {
@@ -118,11 +112,11 @@ describe('a signed-in member', () => {
     await tapButton('New post');
     await fillField('Post text', 'A private draft');
     await tapButton('Close');
-    fireEvent.press(await screen.findByLabelText('Profile'));
+    await tapBottomTab('Profile');
     await tapButton('Settings');
     await tapButton(member.email);
-    await screen.findByText('Sign out?');
-    fireEvent.press(screen.getByLabelText('Sign out'));
+    await expectText('Sign out?');
+    await tapButton('Sign out');
 
     await signIn(nextMember.email);
     await tap('button', 'New post');

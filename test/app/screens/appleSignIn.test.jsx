@@ -1,7 +1,14 @@
 import {screen} from '@testing-library/react-native';
 import {Pressable} from 'react-native';
 
-import {device, fakeApi, renderApp, tapButton} from '../support/renderApp';
+import {
+  device,
+  expectRole,
+  expectText,
+  fakeApi,
+  renderApp,
+  tapButton,
+} from '../support/renderApp';
 import {createUnsignedJws} from '../support/testBilling';
 
 const BUTTON_LABEL = 'Sign in with Apple';
@@ -28,11 +35,11 @@ test('a first sign-in leads to Profile setup with the name filled in', async () 
 
 test('cancelling sends nothing', async () => {
   await signInWithApple(async () => null);
-  await screen.findByRole('button', {name: BUTTON_LABEL});
+  await expectRole('button', BUTTON_LABEL);
   expect(fakeApi.requests).not.toContain('POST /auth/apple');
 });
 
 test('a failure shows its message', async () => {
   await signInWithApple(() => Promise.reject(new Error('Apple is busy.')));
-  expect(await screen.findByText('Apple is busy.')).toBeOnTheScreen();
+  await expectText('Apple is busy.');
 });

@@ -1,14 +1,17 @@
 import {FREE_BOTTLE_LIMIT} from '@spritzfolk/rules/bottles';
 import {FREE_SCAN_LIMIT} from '@spritzfolk/rules/scans';
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import {createError} from '../../fakeApi/errors';
 import {fillVault} from '../../support/vault';
 import {
   device,
+  expectRole,
+  expectText,
   fakeApi,
   fillField,
   renderApp,
+  tapBottomTab,
   tapButton,
 } from '../support/renderApp';
 
@@ -28,7 +31,7 @@ beforeEach(async () => {
 
 async function openScan() {
   await renderApp(member);
-  fireEvent.press(await screen.findByText('Scan'));
+  await tapBottomTab('Scan');
   await tapButton('Scan a label');
 }
 
@@ -36,10 +39,6 @@ function denyPermission(deniedName) {
   device.permissions.check.mockImplementation(async name =>
     name === deniedName ? 'denied' : 'granted',
   );
-}
-
-function findHeading(name) {
-  return screen.findByRole('heading', {name});
 }
 
 test('a confirmed candidate opens the Bottle editor with the label’s size', async () => {
@@ -54,14 +53,14 @@ test('a confirmed candidate opens the Bottle editor with the label’s size', as
 test('the counter shows the free scans left', async () => {
   fakeApi.state.users[0].scansUsed = 2;
   await openScan();
-  expect(await screen.findByText('3 of 5 free scans left')).toBeOnTheScreen();
+  await expectText('3 of 5 free scans left');
 });
 
 test('candidates that rest on the house alone have no best match', async () => {
   fakeApi.state.scanResult.isNameRead = false;
   await openScan();
   await tapButton('Take photo');
-  await findHeading('Looks like Creed');
+  await expectRole('heading', 'Looks like Creed');
   expect(screen.queryByText('Best match')).toBeNull();
 });
 
@@ -69,11 +68,11 @@ test('after no match, a manual search spends no scan', async () => {
   fakeApi.state.scanResult.candidates = [];
   await openScan();
   await tapButton('Take photo');
-  await screen.findByText('No match this time');
+  await expectText('No match this time');
   await tapButton('Search by name');
   await fillField('Search by name or house', 'khamrah');
   await tapButton(/Khamrah EDP/);
-  await screen.findByRole('button', {name: /^Save/});
+  await expectRole('button', /^Save/);
   expect((await member.get('/me')).scansUsed).toBe(0);
 });
 
@@ -85,35 +84,37 @@ test('a failed scan is retried with the same photo', async () => {
     }
   });
   await tapButton('Take photo');
-  await screen.findByText('Try again in a moment.');
+  await expectText('Try again in a moment.');
   fakeApi.intercept(null);
   await tapButton('Try again');
-  await findHeading('Is this yours?');
+  await expectRole('heading', 'Is this yours?');
   expect(device.picker.takePhoto).toHaveBeenCalledTimes(1);
 });
 
 test('a full free Vault opens the Paywall instead of the scan', async () => {
   await fillVault(member, FREE_BOTTLE_LIMIT);
   await openScan();
-  expect(await findHeading('Spritzfolk Pro')).toBeOnTheScreen();
+  await expectRole('heading', 'Spritzfolk Pro');
 });
 
 test('the Paywall opens when another phone has used the last scan', async () => {
   await openScan();
   await tapButton('Take photo');
-  await findHeading('Is this yours?');
+  await expectRole('heading', 'Is this yours?');
   fakeApi.state.users[0].scansUsed = FREE_SCAN_LIMIT;
   await tapButton(/Best match/);
-  expect(await findHeading('Spritzfolk Pro')).toBeOnTheScreen();
+  await expectRole('heading', 'Spritzfolk Pro');
 });
 
 test('offline, the screen says why it cannot scan', async () => {
   await openScan();
-  await findHeading('Fill the frame with the label');
+  await expectRole('heading', 'Fill the frame with the label');
   await fakeApi.close();
   device.subscribeToNetwork.mock.lastCall[0](false);
-  await screen.findByText(/Scanning needs a connection/);
-  expect(screen.getByRole('button', {name: 'Take photo'})).toBeDisabled();
+  await waitFor(() => {
+    expect(screen.getByText(/Scanning needs a connection/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: 'Take photo'})).toBeDisabled();
+  });
 });
 
 test('refusing the camera prompt leads to the system settings', async () => {
@@ -128,7 +129,7 @@ test('refusing the camera prompt leads to the system settings', async () => {
 test('with photo access denied, only the camera is offered', async () => {
   denyPermission('photos');
   await openScan();
-  await screen.findByRole('button', {name: 'Take photo'});
+  await expectRole('button', 'Take photo');
   await waitFor(() =>
     expect(screen.queryByRole('button', {name: 'Choose photo'})).toBeNull(),
   );

@@ -3,7 +3,13 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {getMemberKey, storage, writeJson} from '../../../src/store/storage';
 import {createError} from '../../fakeApi/errors';
 import {addBottle} from '../../support/vault';
-import {device, fakeApi, renderApp, tapButton} from '../support/renderApp';
+import {
+  device,
+  expectText,
+  fakeApi,
+  renderApp,
+  tapButton,
+} from '../support/renderApp';
 
 async function openDeleteAccount(memberFields) {
   const member = await fakeApi.createMember(memberFields);
@@ -33,10 +39,8 @@ function expectEmptyStorage() {
 test('deletion is confirmed on the sign-in screen', async () => {
   await openDeleteAccount();
   await confirmDeletion();
-  expect(
-    await screen.findByText('Your account has been deleted.'),
-  ).toBeOnTheScreen();
-  expect(await screen.findByText('Send me a code')).toBeOnTheScreen();
+  await expectText('Your account has been deleted.');
+  await expectText('Send me a code');
 });
 
 test('deletion clears the phone’s storage', async () => {
@@ -56,15 +60,13 @@ test('a failed deletion shows the error and can be tried again', async () => {
   await openDeleteAccount();
   refuseDeletion(createError(503, 'unavailable', 'Try again soon.'));
   await confirmDeletion();
-  expect(await screen.findByText('Try again soon.')).toBeOnTheScreen();
+  await expectText('Try again soon.');
   expect(screen.getByRole('button', {name: 'Delete for good'})).toBeEnabled();
 });
 
 test('a subscriber is warned to cancel in the store', async () => {
   await openDeleteAccount({isPro: true});
-  expect(
-    await screen.findByText(/doesn’t cancel a Pro subscription/),
-  ).toBeOnTheScreen();
+  await expectText(/doesn’t cancel a Pro subscription/);
 });
 
 test('the Vault can be exported first', async () => {

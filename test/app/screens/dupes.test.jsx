@@ -2,7 +2,14 @@ import {screen} from '@testing-library/react-native';
 
 import {createError} from '../../fakeApi/errors';
 import {addBottle} from '../../support/vault';
-import {fakeApi, renderApp, tapButton} from '../support/renderApp';
+import {
+  expectLabel,
+  expectText,
+  expectTextCount,
+  fakeApi,
+  renderApp,
+  tapButton,
+} from '../support/renderApp';
 
 const RESULTS_PATH = 'dupes/creed-aventus-edp';
 const COMPARISON_PATH = `${RESULTS_PATH}/armaf-club-de-nuit-intense-man-edt`;
@@ -14,39 +21,37 @@ async function renderAt(path, memberFields) {
 test('a suggestion opens its dupes', async () => {
   await renderAt('dupes');
   await tapButton(/Aventus EDP/);
-  expect(await screen.findByText('Explorer EDP')).toBeOnTheScreen();
+  await expectText('Explorer EDP');
 });
 
 test('a fragrance from the picker opens its dupes', async () => {
   await renderAt('dupes');
   await tapButton('Choose a fragrance');
   await tapButton(/Explorer EDP/);
-  expect(await screen.findByText('Vibrant Leather EDP')).toBeOnTheScreen();
+  await expectText('Vibrant Leather EDP');
 });
 
 test('a free member sees three results without match or savings', async () => {
   await renderAt(RESULTS_PATH);
-  await screen.findByText('1 more match');
-  expect(await screen.findAllByText(/^Shares /)).toHaveLength(3);
+  await expectText('1 more match');
+  await expectTextCount(/^Shares /, 3);
   expect(screen.queryByText(/% match|^Save /)).toBeNull();
 });
 
 test('a Pro member sees every result with match and savings', async () => {
   await renderAt(RESULTS_PATH, {isPro: true});
-  expect(await screen.findByText('Save $457.00')).toBeOnTheScreen();
-  expect(screen.getAllByText(/^\d+% match$/)).toHaveLength(4);
+  await expectText('Save $457.00');
+  await expectTextCount(/^\d+% match$/, 4);
 });
 
 test('known alternatives are marked', async () => {
   await renderAt(RESULTS_PATH);
-  expect(await screen.findAllByText('Known alternative')).toHaveLength(2);
+  await expectTextCount('Known alternative', 2);
 });
 
 test('a fragrance without dupes says so', async () => {
   await renderAt('dupes/lattafa-khamrah-edp');
-  expect(
-    await screen.findByText('Hard to beat at this price'),
-  ).toBeOnTheScreen();
+  await expectText('Hard to beat at this price');
 });
 
 test('failed results load on a retry', async () => {
@@ -56,55 +61,47 @@ test('failed results load on a retry', async () => {
     }
   });
   await renderAt(RESULTS_PATH);
-  await screen.findByText('That didn’t load');
+  await expectText('That didn’t load');
   fakeApi.intercept(null);
   await tapButton('Try again');
-  expect(await screen.findByText('Explorer EDP')).toBeOnTheScreen();
+  await expectText('Explorer EDP');
 });
 
 test('a result opens both profiles on one radar', async () => {
   await renderAt(RESULTS_PATH);
   await tapButton(/Explorer EDP/);
-  expect(
-    await screen.findByLabelText(
-      /^Aventus EDP, out of 100: Warm \d+.* Explorer EDP, out of 100/,
-    ),
-  ).toBeOnTheScreen();
+  await expectLabel(
+    /^Aventus EDP, out of 100: Warm \d+.* Explorer EDP, out of 100/,
+  );
 });
 
 test('a comparison lists shared and unshared notes', async () => {
   await renderAt(COMPARISON_PATH);
-  expect(
-    await screen.findByText('Notes of pineapple, birch'),
-  ).toBeOnTheScreen();
+  await expectText('Notes of pineapple, birch');
   expect(screen.getByText('Notes: musk')).toBeOnTheScreen();
   expect(screen.getByText('Notes: lemon')).toBeOnTheScreen();
 });
 
 test('a comparison words the widest differences', async () => {
   await renderAt(COMPARISON_PATH);
-  expect(
-    await screen.findByText(
-      'Club de Nuit Intense Man EDT is fresher and more citrusy.',
-    ),
-  ).toBeOnTheScreen();
+  await expectText('Club de Nuit Intense Man EDT is fresher and more citrusy.');
 });
 
 test('a comparison shows the savings to a Pro member', async () => {
   await renderAt(COMPARISON_PATH, {isPro: true});
-  expect(await screen.findByText('$457.00')).toBeOnTheScreen();
+  await expectText('$457.00');
 });
 
 test('a comparison offers Pro in place of the figures to a free member', async () => {
   await renderAt(COMPARISON_PATH);
-  expect(await screen.findByText('How close is it?')).toBeOnTheScreen();
+  await expectText('How close is it?');
   expect(screen.queryByText(/^\d+%$/)).toBeNull();
 });
 
 test('a link to an unlisted comparison leads to the results', async () => {
   await renderAt(`${RESULTS_PATH}/lattafa-khamrah-edp`);
   await tapButton('See the closest matches');
-  expect(await screen.findByText('Explorer EDP')).toBeOnTheScreen();
+  await expectText('Explorer EDP');
 });
 
 test('a comparison opens an alternative that is already on the wishlist', async () => {
@@ -115,5 +112,5 @@ test('a comparison opens an alternative that is already on the wishlist', async 
   });
   await renderApp(member, COMPARISON_PATH);
   await tapButton('See it on your wishlist');
-  expect(await screen.findByText('I own this now')).toBeOnTheScreen();
+  await expectText('I own this now');
 });

@@ -1,12 +1,17 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
 import {createError} from '../../fakeApi/errors';
+import {waitUntil} from '../../support/waitUntil';
 import {
+  deferRequests,
+  expectRole,
+  expectText,
   fakeApi,
   fillField,
   renderApp,
   tap,
   tapButton,
+  waitForRequest,
 } from '../support/renderApp';
 
 let author, reader, post;
@@ -20,33 +25,27 @@ beforeEach(async () => {
 test('an empty Following feed links to Explore', async () => {
   await renderApp(reader);
   await tap('tab', 'Following');
-  expect(
-    await screen.findByText('Follow collectors to fill this feed'),
-  ).toBeOnTheScreen();
+  await expectText('Follow collectors to fill this feed');
   await tap('link', 'Go to Explore');
-  expect(await screen.findByText('Collectors to follow')).toBeOnTheScreen();
+  await expectText('Collectors to follow');
 });
 
 test('a failed like rolls back and says so', async () => {
   await renderApp(reader);
-  fakeApi.intercept(requestLine => {
-    if (requestLine.endsWith('/like')) {
-      throw createError(503, 'unavailable', 'Try again in a moment.');
-    }
-  });
+  const likeRequestLine = `PUT /posts/${post.id}/like`;
+  const likeRequest = deferRequests(likeRequestLine);
   await tapButton('Like, 0 likes');
-  expect(
-    screen.getByRole('button', {name: 'Unlike, 1 like'}),
-  ).toBeOnTheScreen();
-  expect(
-    await screen.findByText(/Couldn’t update your like/),
-  ).toBeOnTheScreen();
+  await waitForRequest(likeRequestLine);
+  await expectRole('button', 'Unlike, 1 like');
+
+  likeRequest.reject(createError(503, 'unavailable', 'Try again in a moment.'));
+  await expectText(/Couldn’t update your like/);
   expect(screen.getByRole('button', {name: 'Like, 0 likes'})).toBeOnTheScreen();
 });
 
 test('taps during a like request collapse into one further request', async () => {
   await renderApp(reader);
-  await screen.findByText('Smoky today');
+  await expectText('Smoky today');
   let releaseRequests;
   const requestsReleased = new Promise(resolve => (releaseRequests = resolve));
   fakeApi.intercept(() => requestsReleased);
@@ -83,17 +82,22 @@ test('the SOTD toggle alone cannot be posted', async () => {
 });
 
 test('Explore loads on a retry after a server error', async () => {
-  let isUnavailable = true;
-  fakeApi.intercept(requestLine => {
-    if (isUnavailable && /trending|suggested/.test(requestLine)) {
+  fakeApi.intercept(async requestLine => {
+    // Trending shows the error, so it fails last: a retry skips a pending query.
+    if (requestLine.includes('trending')) {
+      await waitUntil(() =>
+        fakeApi.requests.some(line => line.includes('suggested')),
+      );
+    }
+    if (/trending|suggested/.test(requestLine)) {
       throw createError(503, 'unavailable', 'Try again in a moment.');
     }
   });
   await renderApp(reader, 'explore');
-  await screen.findByText('That didn’t load');
-  isUnavailable = false;
+  await expectText('That didn’t load');
+  fakeApi.intercept(null);
   await tapButton('Try again');
-  expect(await screen.findByText('Collectors to follow')).toBeOnTheScreen();
+  await expectText('Collectors to follow');
 });
 
 test('deleting a post on its own screen returns to Home', async () => {
@@ -101,7 +105,5 @@ test('deleting a post on its own screen returns to Home', async () => {
   await tapButton('More options');
   await tapButton('Delete post');
   await tapButton(/^Delete$/);
-  expect(
-    await screen.findByRole('button', {name: 'New post'}),
-  ).toBeOnTheScreen();
+  await expectRole('button', 'New post');
 });

@@ -1,8 +1,7 @@
-import {screen} from '@testing-library/react-native';
-
 import {buildLibraryEntry} from '../../support/libraryEntries';
 import {addPrivateFragrance} from '../../support/vault';
 import {
+  expectText,
   fakeApi,
   fillField,
   renderApp,
@@ -47,7 +46,7 @@ describe('a new entry', () => {
     }
     await tapButton('Add to the library');
 
-    await screen.findByText('Quayside is in the library');
+    await expectText('Quayside is in the library');
     expect(findStoredEntry('Quayside')).toMatchObject({
       retailPricePerMl: 1.25,
       accords: ['woody', 'aquatic', 'salty'],
@@ -57,9 +56,7 @@ describe('a new entry', () => {
 
   test('an incomplete form names what is missing and sends nothing', async () => {
     await tapButton('Add to the library');
-    expect(
-      await screen.findByText('Choose 3 to 10 accords.'),
-    ).toBeOnTheScreen();
+    await expectText('Choose 3 to 10 accords.');
     expect(fakeApi.requests).not.toContain('POST /moderation/fragrances');
   });
 });
@@ -75,7 +72,7 @@ describe('an existing entry', () => {
   test('an edit changes one field and keeps the others', async () => {
     await fillField('Year', '2018');
     await tapButton('Save');
-    await screen.findByText('Changes saved');
+    await expectText('Changes saved');
     expect(findStoredEntry('Harbour Fog')).toMatchObject(
       buildLibraryEntry({year: 2018}),
     );
@@ -84,21 +81,21 @@ describe('an existing entry', () => {
   test('once retired, it is among the retired entries', async () => {
     await tapButton('Merge or retire');
     await tapButton(/^Retire/);
-    await screen.findByText(/^Retired\. /);
+    await expectText(/^Retired\. /);
     await tapButton('Back');
     await tapButton('Retired entries');
-    expect(await screen.findByText('Harbour Fog EDP')).toBeOnTheScreen();
+    await expectText('Harbour Fog EDP');
   });
 
   test('a merge names both entries first, then closes the editor', async () => {
     await tapButton('Merge or retire');
     await tapButton(/^Merge into another entry/);
     await pickFragrance('Khamrah');
-    await screen.findByText(
+    await expectText(
       /^Harbour Fog EDP by Test House becomes Khamrah EDP by Lattafa/,
     );
     await tapButton('Merge');
-    expect(await screen.findByText('Members’ suggestions')).toBeOnTheScreen();
+    await expectText('Members’ suggestions');
     expect(findStoredEntry('Harbour Fog')).toBeUndefined();
   });
 });
@@ -120,7 +117,7 @@ describe('a suggestion', () => {
     await tapButton('Approve as a new entry');
     await tap('radio', 'Niche');
     await tapButton('Add to the library');
-    await screen.findByText('No suggestions waiting');
+    await expectText('No suggestions waiting');
     expect(findStoredEntry('Moorland').accords).toEqual([
       'green',
       'mossy',
@@ -132,12 +129,12 @@ describe('a suggestion', () => {
     await tapButton('Match to an existing entry');
     await pickFragrance('Khamrah');
     await tapButton('Match');
-    await screen.findByText('No suggestions waiting');
+    await expectText('No suggestions waiting');
     expect(findStoredEntry('Moorland')).toBeUndefined();
   });
 
   test('declining closes it', async () => {
     await tapButton(/^Decline/);
-    expect(await screen.findByText('No suggestions waiting')).toBeOnTheScreen();
+    await expectText('No suggestions waiting');
   });
 });

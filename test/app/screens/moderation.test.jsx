@@ -1,11 +1,13 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 
 import {signIn} from '../../../dev/server/apiClient';
 import {createError} from '../../fakeApi/errors';
 import {
+  expectText,
   fakeApi,
   fillField,
+  fireByLabel,
   renderApp,
   tap,
   tapButton,
@@ -35,7 +37,7 @@ describe('reporting', () => {
   test('a report reaches the queue with its reason', async () => {
     await chooseReportReason();
     await tapButton('Send report');
-    await screen.findByText(/Our moderators will take a look/);
+    await expectText(/Our moderators will take a look/);
     expect(await listQueue()).toMatchObject([
       {post: {id: post.id}, reasons: [{reason: 'selling'}]},
     ]);
@@ -49,7 +51,7 @@ describe('reporting', () => {
       }
     });
     await tapButton('Send report');
-    expect(await screen.findByText('Try again in an hour.')).toBeOnTheScreen();
+    await expectText('Try again in an hour.');
     expect(
       screen.getByRole('radio', {name: 'Selling or swapping'}),
     ).toBeChecked();
@@ -63,16 +65,16 @@ describe('the queue', () => {
 
   test('a member who follows the link is turned away', async () => {
     await renderApp(reporter, 'moderation');
-    expect(await screen.findByText('For moderators only')).toBeOnTheScreen();
+    await expectText('For moderators only');
   });
 
   test('hiding uses the reported reason, and is logged', async () => {
     await renderApp(moderator, 'moderation');
     await tapButton('Hide');
     await tapButton('Hide post');
-    await screen.findByText('No open reports');
+    await expectText('No open reports');
     await tap('tab', 'Log');
-    expect(await screen.findByText('Hid a post by @seller')).toBeOnTheScreen();
+    await expectText('Hid a post by @seller');
     expect(
       screen.getByText(/Selling or swapping\sBy @keeper/),
     ).toBeOnTheScreen();
@@ -81,7 +83,7 @@ describe('the queue', () => {
   test('a dismissed report leaves the queue', async () => {
     await renderApp(moderator, 'moderation');
     await tapButton('Dismiss');
-    expect(await screen.findByText('No open reports')).toBeOnTheScreen();
+    await expectText('No open reports');
   });
 
   test('a restored post leaves the hidden posts', async () => {
@@ -91,7 +93,7 @@ describe('the queue', () => {
     await renderApp(moderator, 'moderation');
     await tap('radio', 'Hidden posts');
     await tapButton('Restore');
-    expect(await screen.findByText('No hidden posts')).toBeOnTheScreen();
+    await expectText('No hidden posts');
   });
 });
 
@@ -101,14 +103,8 @@ describe('members', () => {
     await tap('tab', 'Members');
     await fillField('Find a member', 'sell');
     await tapButton(/@seller/);
-    fireEvent(
-      await screen.findByLabelText('Official account'),
-      'valueChange',
-      true,
-    );
-    expect(
-      await screen.findByText('Gave @seller the Official badge'),
-    ).toBeOnTheScreen();
+    await fireByLabel('Official account', 'valueChange', true);
+    await expectText('Gave @seller the Official badge');
   });
 
   test('a member is suspended from their profile’s menu', async () => {
@@ -118,9 +114,7 @@ describe('members', () => {
     await tapButton('Suspend');
     await tap('radio', 'Spam or a scam');
     await tapButton('Suspend member');
-    expect(
-      await screen.findByText(/This member can’t sign in/),
-    ).toBeOnTheScreen();
+    await expectText(/This member can’t sign in/);
   });
 
   test('a member is reinstated from the suspended list', async () => {
@@ -133,23 +127,21 @@ describe('members', () => {
     await tapButton(/@seller/);
     await tapButton('Reinstate');
     await tapButton('Reinstate member');
-    expect(await screen.findByText('Reinstated @seller')).toBeOnTheScreen();
+    await expectText('Reinstated @seller');
   });
 });
 
 describe('documents', () => {
   test('the terms open before sign-in', async () => {
     await renderApp();
-    fireEvent.press(await screen.findByText(/^terms/i));
-    expect(
-      await screen.findByText('We don’t sell fragrances'),
-    ).toBeOnTheScreen();
+    await tapButton('Terms');
+    await expectText('We don’t sell fragrances');
   });
 
   test('the policy opens during Profile setup', async () => {
     await renderApp(await signIn(fakeApi, 'newcomer@example.com'));
     await tapButton('Read the community policy');
-    expect(await screen.findByText('No sales or swaps')).toBeOnTheScreen();
+    await expectText('No sales or swaps');
   });
 
   test('Contact opens the mail app with the server’s address', async () => {

@@ -3,7 +3,14 @@ import {Linking} from 'react-native';
 
 import {PLANS} from '../../../dev/server/storeEvents';
 import {createError} from '../../fakeApi/errors';
-import {device, fakeApi, renderApp, tap, tapButton} from '../support/renderApp';
+import {
+  device,
+  expectText,
+  fakeApi,
+  renderApp,
+  tap,
+  tapButton,
+} from '../support/renderApp';
 import {createReceipt, createTestBilling} from '../support/testBilling';
 
 let member, user;
@@ -20,10 +27,6 @@ function failRequests(failingRequestLine) {
       throw createError(503, 'unavailable', 'Unavailable.');
     }
   });
-}
-
-async function expectText(text) {
-  expect(await screen.findByText(text)).toBeOnTheScreen();
 }
 
 describe('Paywall', () => {

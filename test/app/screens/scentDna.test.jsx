@@ -1,7 +1,11 @@
-import {screen} from '@testing-library/react-native';
-
 import {addBottle, addBottles, addPrivateFragrance} from '../../support/vault';
-import {fakeApi, renderApp} from '../support/renderApp';
+import {
+  expectLabel,
+  expectText,
+  expectTextCount,
+  fakeApi,
+  renderApp,
+} from '../support/renderApp';
 
 const BOTTLES = [
   {fragranceId: 'creed-aventus-edp'},
@@ -16,17 +20,13 @@ async function createCollector(fields) {
 
 test('an empty Vault asks for bottles', async () => {
   await renderApp(await fakeApi.createMember(), 'scent-dna');
-  expect(
-    await screen.findByText('Add bottles to map your profile.'),
-  ).toBeOnTheScreen();
+  await expectText('Add bottles to map your profile.');
 });
 
 test('a free member gets the radar, with the Pro sections locked', async () => {
   await renderApp(await createCollector(), 'scent-dna');
-  expect(
-    await screen.findByLabelText(/^Your profile, out of 100/),
-  ).toBeOnTheScreen();
-  expect(await screen.findAllByText('Unlock with Pro')).toHaveLength(2);
+  await expectLabel(/^Your profile, out of 100/);
+  await expectTextCount('Unlock with Pro', 2);
 });
 
 test('a private fragrance without accords is reported as left out', async () => {
@@ -35,14 +35,12 @@ test('a private fragrance without accords is reported as left out', async () => 
     fragranceId: (await addPrivateFragrance(member)).id,
   });
   await renderApp(member, 'scent-dna');
-  expect(await screen.findByText(/^1 bottle is left out/)).toBeOnTheScreen();
+  await expectText(/^1 bottle is left out/);
 });
 
 test('a Pro member gets a layering idea with its reason', async () => {
   await renderApp(await createCollector({isPro: true}), 'scent-dna');
-  expect(
-    await screen.findByText(/Khamrah makes it sweet.*Shared: woody\.$/),
-  ).toBeOnTheScreen();
+  await expectText(/Khamrah makes it sweet.*Shared: woody\.$/);
 });
 
 test('a Pro member gets candles with their match', async () => {
@@ -55,5 +53,5 @@ test('a Pro member gets candles with their match', async () => {
   const member = await fakeApi.createMember({isPro: true});
   await addBottle(member);
   await renderApp(member, 'scent-dna');
-  expect(await screen.findByText('100% match')).toBeOnTheScreen();
+  await expectText('100% match');
 });

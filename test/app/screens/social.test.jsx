@@ -3,11 +3,14 @@ import {act, cleanup, screen, waitFor} from '@testing-library/react-native';
 import {getMemberKey, readJson} from '../../../src/store/storage';
 import {
   device,
+  expectRole,
+  expectText,
   fakeApi,
   fillField,
   renderApp,
   tap,
   tapButton,
+  waitForRequest,
 } from '../support/renderApp';
 
 let author, reader, post;
@@ -42,12 +45,8 @@ describe('a post', () => {
     await tapButton('Repost');
     await tapButton('Reposted, 1 repost');
     await tapButton('Undo repost');
-    await waitFor(() =>
-      expect(fakeApi.requests).toContain(`DELETE /posts/${post.id}/repost`),
-    );
-    expect(
-      await screen.findByRole('button', {name: 'Repost, 0 reposts'}),
-    ).toBeOnTheScreen();
+    await waitForRequest(`DELETE /posts/${post.id}/repost`);
+    await expectRole('button', 'Repost, 0 reposts');
   });
 
   test('can be quoted', async () => {
@@ -56,7 +55,7 @@ describe('a post', () => {
     await tapButton('Quote');
     await fillField('Post text', 'Agreed');
     await tapButton('Post');
-    await screen.findByText('Posted');
+    await expectText('Posted');
     expect(fakeApi.state.posts[0]).toMatchObject({
       text: 'Agreed',
       quoteOfId: post.id,
@@ -67,35 +66,31 @@ describe('a post', () => {
     await renderApp(reader);
     await chooseMenuItem('Block @oud_fan');
     await tapButton('Block');
-    expect(
-      await screen.findByText('Nothing new in the last three days'),
-    ).toBeOnTheScreen();
+    await expectText('Nothing new in the last three days');
   });
 
   test('is deleted only after confirmation', async () => {
     await renderApp(author, `posts/${post.id}`);
     await chooseMenuItem('Delete post');
-    await screen.findByText('Delete this post?');
+    await expectText('Delete this post?');
     expect(fakeApi.requests).not.toContain(`DELETE /posts/${post.id}`);
     await tapButton('Delete');
-    expect(await screen.findByText('Post deleted')).toBeOnTheScreen();
+    await expectText('Post deleted');
   });
 
   test('shows a stub in place of a deleted parent', async () => {
     const reply = await reader.createPost('Still here', {replyToId: post.id});
     await author.delete(`/posts/${post.id}`);
     await renderApp(reader, `posts/${reply.id}`);
-    await screen.findByText('Still here');
-    expect(await screen.findByText('Post unavailable')).toBeOnTheScreen();
+    await expectText('Still here');
+    await expectText('Post unavailable');
   });
 
   test('opens the profile of a mentioned handle', async () => {
     await reader.createPost('Ask @oud_fan');
     await renderApp(reader);
     await tap('link', '@oud_fan');
-    expect(
-      await screen.findByRole('button', {name: 'Follow Oud Fan'}),
-    ).toBeOnTheScreen();
+    await expectRole('button', 'Follow Oud Fan');
   });
 });
 
@@ -104,12 +99,12 @@ describe('a profile', () => {
     await reader.put(`/posts/${post.id}/bookmark`);
     await renderApp(reader, 'profile');
     await tap('tab', 'Bookmarks');
-    expect(await screen.findByText('Smoky today')).toBeOnTheScreen();
+    await expectText('Smoky today');
   });
 
   test('has no Bookmarks tab for a visitor', async () => {
     await renderApp(reader, 'members/oud_fan');
-    await screen.findByRole('tab', {name: 'Reposts'});
+    await expectRole('tab', 'Reposts');
     expect(screen.queryByRole('tab', {name: 'Bookmarks'})).toBeNull();
   });
 });
@@ -122,7 +117,7 @@ describe('the Composer', () => {
     await renderApp(reader);
     await tapButton('New post');
     await tapButton('Add photos');
-    await screen.findByText('Open Settings');
+    await expectText('Open Settings');
     expect(screen.getByText('Take a photo')).toBeOnTheScreen();
     expect(screen.queryByText('Choose from library')).toBeNull();
   });
@@ -132,7 +127,7 @@ describe('the Composer', () => {
     await tapButton('New post');
     await fillField('Post text', 'a'.repeat(500));
     await tap('checkbox', 'SOTD');
-    expect(await screen.findByText('6 over')).toBeOnTheScreen();
+    await expectText('6 over');
     expect(screen.getByRole('button', {name: 'Post'})).toBeDisabled();
   });
 
@@ -141,7 +136,9 @@ describe('the Composer', () => {
     await tapButton('New post');
     await fillField('Post text', 'Half a thought');
     await waitFor(async () =>
-      expect(await readJson(getMemberKey(reader.id, 'drafts'))).not.toBeNull(),
+      expect(await readJson(getMemberKey(reader.id, 'drafts'))).toMatchObject({
+        post: {text: 'Half a thought'},
+      }),
     );
     cleanup();
 
@@ -152,36 +149,32 @@ describe('the Composer', () => {
 });
 
 describe('search', () => {
+  /** Suggestions, which may include the expected result, show until the debounced request. */
+  async function searchFor(text, type) {
+    await fillField('Search Spritzfolk', text);
+    await waitForRequest(`GET /search?${new URLSearchParams({type, q: text})}`);
+  }
+
   beforeEach(async () => {
     await renderApp(reader, 'explore');
     await tapButton(/^Search people/);
   });
 
   test('finds a fragrance', async () => {
-    await fillField('Search Spritzfolk', 'aventus');
-    await screen.findByText('Aventus EDP');
-    await waitFor(() => expect(screen.queryByText('Sauvage EDT')).toBeNull());
+    await searchFor('aventus', 'fragrances');
+    await expectText('Aventus EDP');
+    expect(screen.queryByText('Sauvage EDT')).toBeNull();
   });
 
   test('switches to People for an @handle', async () => {
-    await fillField('Search Spritzfolk', '@oud');
-    // Until the debounced search starts, the same member shows as a suggestion.
-    await waitFor(() =>
-      expect(fakeApi.requests).toContainEqual(
-        expect.stringContaining('type=people'),
-      ),
-    );
-    expect(
-      await screen.findByRole('button', {name: 'Follow Oud Fan'}),
-    ).toBeOnTheScreen();
+    await searchFor('@oud', 'people');
+    await expectRole('button', 'Follow Oud Fan');
   });
 
   test('opens a tag’s page', async () => {
     await tap('tab', 'Tags');
     await tapButton('#Shelfie');
-    expect(
-      await screen.findByText('No posts with this tag yet'),
-    ).toBeOnTheScreen();
+    await expectText('No posts with this tag yet');
   });
 });
 
@@ -189,7 +182,7 @@ describe('notifications', () => {
   test('are marked read when the tab opens', async () => {
     await reader.put(`/posts/${post.id}/like`);
     await renderApp(author, 'notifications');
-    await screen.findByText(/liked your post/);
+    await expectText(/liked your post/);
     await waitFor(async () =>
       expect(await author.get('/notifications/unread-count')).toEqual({
         count: 0,
@@ -199,7 +192,7 @@ describe('notifications', () => {
 
   test('open their subject when a push is tapped', async () => {
     await renderApp(reader);
-    await screen.findByText('Smoky today');
+    await expectText('Smoky today');
     const [handleMessage] = device.push.onMessage.mock.lastCall;
     act(() =>
       handleMessage({
@@ -208,8 +201,6 @@ describe('notifications', () => {
         isOpened: true,
       }),
     );
-    expect(
-      await screen.findByRole('button', {name: 'Write a reply'}),
-    ).toBeOnTheScreen();
+    await expectRole('button', 'Write a reply');
   });
 });

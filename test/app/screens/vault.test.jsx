@@ -1,12 +1,4 @@
-import {formatLocalDate} from '@spritzfolk/rules/wears';
-import {
-  act,
-  fireEvent,
-  screen,
-  waitFor,
-  within,
-} from '@testing-library/react-native';
-import {subDays} from 'date-fns/subDays';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {DeviceEventEmitter, Platform} from 'react-native';
 
 import {createError} from '../../fakeApi/errors';
@@ -19,24 +11,27 @@ import {
   updateBottle,
 } from '../../support/vault';
 import {
+  expectLabel,
+  expectRole,
+  expectText,
   fakeApi,
   fillField,
   renderApp,
   tap,
+  tapBottomTab,
   tapButton,
 } from '../support/renderApp';
+import {startClockAt} from '../support/startClockAt';
 
 const SAUVAGE_ID = 'dior-sauvage-edt';
-const testOnAndroid = Platform.OS === 'android' ? test : test.skip;
+const TODAY = '2026-09-15';
 
 let member;
 beforeEach(async () => {
+  startClockAt(new Date(`${TODAY}T12:00`));
   member = await fakeApi.createMember();
 });
-
-async function expectText(text) {
-  expect(await screen.findByText(text)).toBeOnTheScreen();
-}
+afterEach(() => jest.useRealTimers());
 
 function expectSynced(expected) {
   return waitFor(async () =>
@@ -48,7 +43,7 @@ function expectShelf(names) {
   return waitFor(() =>
     expect(
       screen
-        .getAllByText(/^(Aventus|Sauvage) ED.$/)
+        .queryAllByText(/^(Aventus|Sauvage) ED.$/)
         .map(text => text.props.children),
     ).toEqual(names),
   );
@@ -63,8 +58,8 @@ function failVaultWrites() {
 }
 
 async function pickAventus() {
-  const picker = within(await screen.findByLabelText('Choose a fragrance'));
-  fireEvent.press(await picker.findByText('Aventus EDP'));
+  await expectLabel('Choose a fragrance');
+  await tapButton('Aventus EDP');
 }
 
 async function openNewAventus() {
@@ -85,16 +80,18 @@ describe('the shelf', () => {
 
   test('is searched by note, ignoring case and accents', async () => {
     await tapButton('Search your Vault');
-    fireEvent.changeText(await screen.findByRole('searchbox'), ' PINÉAPPLE');
+    await fillField('Search your Vault', ' PINÉAPPLE');
     await expectShelf(['Aventus EDP']);
   });
 
-  testOnAndroid('leaves its search on the back button', async () => {
-    await tapButton('Search your Vault');
-    await screen.findByRole('searchbox');
-    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
-    await expectText('Scan a label');
-  });
+  if (Platform.OS === 'android') {
+    test('leaves its search on the back button', async () => {
+      await tapButton('Search your Vault');
+      await screen.findByRole('searchbox');
+      act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+      await expectText('Scan a label');
+    });
+  }
 
   test('is filtered', async () => {
     await tapButton('Filter');
@@ -122,14 +119,17 @@ describe('the shelf', () => {
 
 test('an SOTD of an owned fragrance offers to log the wear', async () => {
   await addBottle(member);
-  await renderApp(member);
+  // The offer needs the bottle to have synced to the phone.
+  await renderApp(member, 'vault');
+  await expectShelf(['Aventus EDP']);
+  await tapBottomTab('Home');
   await tapButton('New post');
   await fillField('Post text', 'Smoky #SOTD');
   await tapButton('Tag a fragrance');
   await pickAventus();
   await tapButton('Post');
   await tapButton('Log wear');
-  await expectSynced({wears: [{date: formatLocalDate()}]});
+  await expectSynced({wears: [{date: TODAY}]});
 });
 
 test('a double tap on Save adds one bottle', async () => {
@@ -164,9 +164,7 @@ test('an eleventh bottle opens the Paywall', async () => {
   await fillVault(member, 10);
   await renderApp(member, 'vault');
   await tapButton('Add by search');
-  expect(
-    await screen.findByRole('heading', {name: 'Spritzfolk Pro'}),
-  ).toBeOnTheScreen();
+  await expectRole('heading', 'Spritzfolk Pro');
 });
 
 test('a private fragrance without a price stays out of the total', async () => {
@@ -183,7 +181,14 @@ test('a private fragrance without a price stays out of the total', async () => {
 test('a bottle that the server refuses stays visible, and can be retried', async () => {
   await renderApp(member, 'vault');
   await openNewAventus();
-  const [otherPhoneBottle] = await fillVault(member, 10);
+  // Filled any earlier, the Vault could be pulled, and Save would open the Paywall.
+  let otherPhoneBottle;
+  fakeApi.intercept(async requestLine => {
+    if (requestLine === 'POST /vault/writes') {
+      fakeApi.intercept(null);
+      [otherPhoneBottle] = await fillVault(member, 10);
+    }
+  });
   await tapButton('Save');
   await tapButton('Review');
   await expectText(/A free Vault holds 10 bottles/);
@@ -198,7 +203,7 @@ test('sign-out warns of unsynced changes', async () => {
   failVaultWrites();
   await tapButton('Log wear: Aventus EDP');
   await expectText('1 change saved on this phone, waiting to sync.');
-  fireEvent.press(screen.getByLabelText('Profile'));
+  await tapBottomTab('Profile');
   await tapButton('Settings');
   await tapButton(/^Sign out/);
   await expectText(/1 Vault change hasn’t synced yet/);
@@ -275,22 +280,17 @@ describe('with Pro', () => {
   });
 
   test('the value chart ends at the live total', async () => {
-    const date = formatLocalDate(subDays(new Date(), 3));
-    fakeApi.state.valueSnapshots = [{date, totalValue: 100}];
+    fakeApi.state.valueSnapshots = [{date: '2026-09-12', totalValue: 100}];
     await addBottle(member);
     await renderApp(member, 'vault');
-    expect(
-      await screen.findByLabelText(/value chart: from \$100.00 .* to \$495.00/),
-    ).toBeOnTheScreen();
+    await expectLabel(/value chart: from \$100.00 .* to \$495.00/);
   });
 
   test('a bottle charts its cost per wear in its own currency', async () => {
     const {id} = await addBottle(member, {purchasePrice: 120, currency: 'EUR'});
     await addWears(member, id, ['2026-08-10', '2026-08-12']);
     await renderApp(member, `bottles/${id}`);
-    expect(
-      await screen.findByLabelText(/over time: from €120.00 .* to €60.00/),
-    ).toBeOnTheScreen();
+    await expectLabel(/over time: from €120.00 .* to €60.00/);
   });
 
   test('the eleventh bottle becomes read-only after a lapse', async () => {
@@ -305,11 +305,9 @@ describe('with Pro', () => {
 test('a library price edit reaches the phone', async () => {
   await addBottle(member);
   await renderApp(member, 'vault');
-  const card = await screen.findByRole('button', {name: /\$495.00 estimate/});
+  await expectRole('button', /\$495.00 estimate/);
   fakeApi.state.fragrances[0].retailPricePerMl = 6;
   fakeApi.state.libraryVersion = 2;
-  fireEvent.press(card);
-  expect(
-    await screen.findByLabelText('Value estimate: $600.00'),
-  ).toBeOnTheScreen();
+  await tapButton('Aventus EDP');
+  await expectLabel('Value estimate: $600.00');
 });

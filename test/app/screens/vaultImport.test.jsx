@@ -3,6 +3,7 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {addBottle, fillVault, pullVault} from '../../support/vault';
 import {
   device,
+  expectText,
   fakeApi,
   fillField,
   renderApp,
@@ -51,14 +52,14 @@ test('a chosen file is previewed and added', async () => {
 
 test('a refused sheet shows the reason and keeps the text', async () => {
   await previewRows();
-  expect(await screen.findByText(/^No fragrances found/)).toBeOnTheScreen();
+  await expectText(/^No fragrances found/);
   expect(screen.getByDisplayValue(HEADER)).toBeOnTheScreen();
 });
 
 test('leaving a doubtful row out needs confirmation', async () => {
   await previewRows('Creed,Aventus', 'Dior,Sauvage Midsummer');
   await tapButton('Add 1 bottle');
-  expect(await screen.findByText('Leave out 1 row?')).toBeOnTheScreen();
+  await expectText('Leave out 1 row?');
 });
 
 test('a doubtful row takes the candidate that the member chooses', async () => {
@@ -94,24 +95,20 @@ test('an assumed currency can be changed', async () => {
   await tapButton('Prices read as USD');
   await fillField('Currency', 'eur');
   await tapButton('Done');
-  expect(await screen.findByText('Creed · 50 ml · €200.00')).toBeOnTheScreen();
+  await expectText('Creed · 50 ml · €200.00');
 });
 
 test('the free limit is explained before a sheet is chosen', async () => {
   await addBottle(member);
   await renderApp(member, 'import');
-  expect(
-    await screen.findByText(/holds 10 bottles, and yours has room for 9/),
-  ).toBeOnTheScreen();
+  await expectText(/holds 10 bottles, and yours has room for 9/);
 });
 
 test('rows past the free limit are not added', async () => {
   await fillVault(member, 9);
   await previewRows('Dior,Sauvage', 'Lattafa,Khamrah');
   await tapButton('Add 1 bottle');
-  expect(
-    await screen.findByText(/1 won’t fit in a free Vault/),
-  ).toBeOnTheScreen();
+  await expectText(/1 won’t fit in a free Vault/);
 });
 
 test('an export hands a CSV file to the share sheet', async () => {

@@ -4,6 +4,7 @@ import {
   fireEvent,
   render,
   screen,
+  waitFor,
 } from '@testing-library/react-native';
 import {Linking} from 'react-native';
 
@@ -20,7 +21,7 @@ export let device;
 beforeEach(async () => {
   // The app runs on real timers and HTTP responses, which act() cannot wrap.
   global.IS_REACT_ACT_ENVIRONMENT = false;
-  jest.spyOn(console, 'error').mockClear();
+  jest.spyOn(console, 'error');
   await storage.clear();
   fakeApi = await startFakeApi();
   device = createTestDevice(fakeApi.url);
@@ -46,14 +47,81 @@ export async function renderApp(member, path = '') {
   render(<App device={device} />);
 }
 
-export async function tap(role, name) {
-  fireEvent.press(await screen.findByRole(role, {name}));
+/**
+ * Fires the event in the same tick as the query that finds its element enabled.
+ * `fireEvent` ignores a disabled or unmounted element, and React can unmount
+ * the result of a `findBy` query before its promise resolves.
+ */
+function fireWhenEnabled(description, queryElement, ...eventArguments) {
+  return waitFor(() => {
+    const element = queryElement();
+    if (!element) {
+      throw new Error(`No element has ${description}`);
+    }
+    expect(element).toBeEnabled();
+    expect(element).not.toBeBusy();
+    fireEvent(element, ...eventArguments);
+  });
+}
+
+export function fireByLabel(label, ...eventArguments) {
+  return fireWhenEnabled(
+    `label "${label}"`,
+    () => screen.queryByLabelText(label),
+    ...eventArguments,
+  );
+}
+
+export function fillField(label, text) {
+  return fireByLabel(label, 'changeText', text);
+}
+
+export function tap(role, name) {
+  return fireWhenEnabled(
+    `role "${role}" and name "${name}"`,
+    () => screen.queryByRole(role, {name}),
+    'press',
+  );
 }
 
 export function tapButton(name) {
   return tap('button', name);
 }
 
-export async function fillField(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+/** Queries by label, because the tab bar's role differs between the platforms. */
+export function tapBottomTab(name) {
+  return fireByLabel(name, 'press');
+}
+
+export async function expectText(text) {
+  await screen.findByText(text);
+}
+
+export async function expectLabel(label) {
+  await screen.findByLabelText(label);
+}
+
+export async function expectRole(role, name) {
+  await screen.findByRole(role, {name});
+}
+
+/** FlashList mounts its rows over several renders, so the count is polled. */
+export function expectTextCount(text, expectedCount) {
+  return waitFor(() =>
+    expect(screen.queryAllByText(text).length).toBe(expectedCount),
+  );
+}
+
+/** Suspends requests equal to `deferredLine` until the result's `resolve` or `reject`. */
+export function deferRequests(deferredLine) {
+  const deferred = {};
+  const promise = new Promise((resolve, reject) =>
+    Object.assign(deferred, {resolve, reject}),
+  );
+  fakeApi.intercept(requestLine => requestLine === deferredLine && promise);
+  return deferred;
+}
+
+export function waitForRequest(requestLine) {
+  return waitFor(() => expect(fakeApi.requests).toContain(requestLine));
 }

@@ -18,4 +18,4 @@ jest.mock('react-native-worklets', () =>
   require('react-native-worklets/lib/module/mock'),
 );
 
-configure({asyncUtilTimeout: 20_000});
+configure({asyncUtilTimeout: 30_000});

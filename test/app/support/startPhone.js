@@ -41,7 +41,6 @@ export function selectState(selector, ...args) {
 beforeEach(async () => {
   server = createVirtualServer(USER);
   goOnline();
-  phone.device.push.schedule.mockClear();
   await phone.start(USER);
 });
 afterEach(() => phone.reset());
