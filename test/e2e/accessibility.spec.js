@@ -24,6 +24,7 @@ test('the main screens have no WCAG violation that axe detects', async ({
   server,
   openPhone,
 }) => {
+  test.slow();
   const member = await server.createMember({isPro: true, isModerator: true});
   const author = await server.createMember({isOfficial: true});
   const bottle = await addBottle(member, {purchasePrice: 120});
@@ -39,6 +40,7 @@ test('the main screens have no WCAG violation that axe detects', async ({
   await expectNoViolations(phone, 'Send me a code');
   await phone.signIn(member.email);
   await expectNoViolations(phone, 'Smoky today');
+  await phone.waitForStoredText(member.email);
 
   const openPath = path => () => phone.page.goto(path);
   const tapButton = name => () => phone.tapButton(name);

@@ -8,7 +8,7 @@ test('acceptance check 10: the free Dupe Finder shows three results without % or
   await phone.tapTab('Scan');
   await phone.tapButton(/Dupe Finder/);
   await phone.tapButton('Choose a fragrance');
-  await phone.fillField('Search by name or house', 'creed silver mountian');
+  await phone.searchFragrances('creed silver mountian');
   await phone.tapDialogButton(/Silver Mountain Water/);
 
   const results = phone.getButton(/Shares /);

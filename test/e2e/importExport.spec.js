@@ -11,10 +11,7 @@ const SHEET = [
 ].join('\n');
 
 async function previewFile(phone, contents) {
-  await phone
-    .getButton(/^Import/)
-    .first()
-    .click();
+  await phone.tapButton('Import');
   await phone.chooseFiles(() => phone.tapButton('Choose a CSV file'), {
     name: 'shelf.csv',
     mimeType: 'text/csv',
@@ -61,6 +58,7 @@ test('an export made offline restores the bottle in another account', async ({
   };
   await addBottle(owner, fields);
   const phone = await openVault(openPhone, owner);
+  await expect(phone.getText('Sauvage EDP')).toBeVisible();
   await phone.tapButton(/^Export/);
   await phone.setOffline(true);
   const [download] = await Promise.all([

@@ -12,11 +12,11 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   workers: Math.min(3, availableParallelism()),
   timeout: 120_000,
-  expect: {timeout: 20_000},
+  expect: {timeout: 30_000},
   use: {
     launchOptions: CHROMIUM_LAUNCH_OPTIONS,
     viewport: {width: 390, height: 844},
-    actionTimeout: 20_000,
+    actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },
 });

@@ -35,6 +35,7 @@ test.beforeEach(async ({server, openPhone}) => {
   author = await server.createMember();
   await author.createPost('An older post');
   phone = await openPhone(author);
+  await expect(phone.getPost('An older post')).toBeVisible();
   await phone.tapButton('New post');
 });
 
@@ -112,6 +113,8 @@ test('posting is disabled until the connection returns', async () => {
 
 test('a tag suggestion completes the tag being typed', async () => {
   await phone.page.getByLabel('Post text').pressSequentially('Risked it #bli');
+  // The suggestions for a shorter prefix may show first, in other positions.
+  await expect(phone.getButton(/^#/)).toHaveText(['#BlindBuy']);
   await phone.tapButton('#BlindBuy');
   await expect(phone.page.getByLabel('Post text')).toHaveValue(
     'Risked it #BlindBuy ',

@@ -46,13 +46,10 @@ test('when Pro lapses, 12 bottles stay and 2 are read-only until it is renewed',
   });
   await member.post('/me/receipts', receipt);
   await fillVault(member, 12);
-  const phone = await openPhone(null, {
+  const phone = await openPhone(member, {
     path: '/vault',
     viewport: TALL_VIEWPORT,
   });
-  const pushRegistration = phone.page.waitForResponse('**/me/push-token');
-  await phone.signIn(member.email);
-  await pushRegistration;
   const editableBottles = phone.getButton(/^Log wear: /);
   const readOnlyBottles = phone.getButton(/^Read-only: /);
   await expect(editableBottles).toHaveCount(12);

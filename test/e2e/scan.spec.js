@@ -38,6 +38,6 @@ test('acceptance check 12: camera permission denied', async ({
   await expect(phone.getButton('Open Settings')).toBeVisible();
   await expect(phone.getButton('Take photo')).toBeHidden();
   await phone.tapButton('Search by name');
-  await phone.fillField('Search by name or house', 'khamrah');
+  await phone.searchFragrances('khamrah');
   await expect(phone.getText('Khamrah EDP')).toBeVisible();
 });

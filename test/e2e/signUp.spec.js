@@ -71,7 +71,11 @@ test('a 401 returns to sign-in and keeps the draft', async ({
   const phone = await openPhone(member);
   await phone.tapButton('New post');
   await phone.fillField('Post text', 'Half a thought');
-  await deleteUserSessions(server.db, member.id);
+  // Revoked any earlier, a background request could get the 401 before the tap.
+  await phone.page.route('**/v1/posts', async route => {
+    await deleteUserSessions(server.db, member.id);
+    await route.continue();
+  });
   await phone.tapButton('Post');
 
   await phone.signIn(member.email);

@@ -68,13 +68,7 @@ test('a launch without the server shows the cached feed and the Offline banner',
   openPhone,
 }) => {
   const phone = await openPhone(reader);
-  await expect
-    .poll(async () =>
-      JSON.stringify(
-        await phone.page.context().storageState({indexedDB: true}),
-      ),
-    )
-    .toContain('Smoky today');
+  await phone.waitForStoredText('Smoky today');
   await phone.setSwitch('offline', true);
   await phone.page.reload();
 

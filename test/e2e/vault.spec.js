@@ -16,7 +16,7 @@ test('acceptance check 7: estimated value', async ({server, openPhone}) => {
   const phone = await openPhone(await server.createMember());
   await phone.tapTab('Scan');
   await phone.tapButton('Add by search');
-  await phone.fillField('Search by name or house', 'khamrah');
+  await phone.searchFragrances('khamrah');
   await phone.tapDialogButton(/^Khamrah EDP/);
   await phone.fillField('Size', '100');
   await phone.fillField('Fill level (%)', '40');

@@ -52,6 +52,14 @@ export class Phone {
       .fill(text);
   }
 
+  /** Waits for the search, because its results replace the popular fragrances. */
+  async searchFragrances(text) {
+    await Promise.all([
+      this.page.waitForResponse('**/v1/search?*'),
+      this.fillField('Search by name or house', text),
+    ]);
+  }
+
   /** Runs `openChooser`, then answers it with `{name, mimeType, buffer}` files. */
   async chooseFiles(openChooser, files) {
     const [chooser] = await Promise.all([
@@ -59,6 +67,13 @@ export class Phone {
       openChooser(),
     ]);
     await chooser.setFiles(files);
+  }
+
+  /** Writes to storage are asynchronous, so a reload can lose a recent one. */
+  waitForStoredText(text) {
+    const readStorage = async () =>
+      JSON.stringify(await this.page.context().storageState({indexedDB: true}));
+    return expect.poll(readStorage).toContain(text);
   }
 
   setOffline(isOffline) {
@@ -73,14 +88,15 @@ export class Phone {
       .addCookies([{name, value: cookieValue, url: this.server.webUrl}]);
   }
 
+  /** Resolves once the phone can receive pushes. */
   async signIn(email) {
     await this.fillField('E-mail', email);
     await this.tapButton('Send me a code');
     await expect(this.getText('Check your e-mail')).toBeVisible();
-    await this.fillField(
-      'Sign-in code',
-      this.server.mailbox.findLatestCode(email),
-    );
+    await Promise.all([
+      this.page.waitForResponse('**/v1/me/push-token'),
+      this.fillField('Sign-in code', this.server.mailbox.findLatestCode(email)),
+    ]);
     await expect(this.getText('Check your e-mail')).toBeHidden();
   }
 }
