@@ -2,11 +2,16 @@ import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 
-import getPort from 'get-port';
+import getPort, {portNumbers} from 'get-port';
 
 import {createTemporaryDatabase} from '../../dev/server/databases.js';
 import {startMailbox} from '../../dev/server/mailbox.js';
 import {connectDatabase} from '../../server/core/database.js';
+
+// Above the ports that fetch() blocks, and below the ephemeral range.
+const MIN_PORT = 10_100;
+const PORT_RANGE_COUNT = 1000;
+const PORT_RANGE_SIZE = 20;
 
 /** A database, a mailbox, a media directory, and the variables that name them. */
 export async function createTestEnvironment() {
@@ -33,17 +38,15 @@ export async function createTestEnvironment() {
   };
 }
 
-// Below the ephemeral range, so that no outgoing connection takes the port
-// while the server is still migrating.
-function* generateCandidatePorts() {
-  for (;;) {
-    yield 10_000 + Math.floor(Math.random() * 20_000);
-  }
-}
-
+/**
+ * A server binds its port only after migrating. No other process takes it
+ * meanwhile, because each process id has its own range.
+ */
 export async function findFreeAddress() {
+  const rangeStart =
+    MIN_PORT + (process.pid % PORT_RANGE_COUNT) * PORT_RANGE_SIZE;
   const port = await getPort({
-    port: generateCandidatePorts(),
+    port: portNumbers(rangeStart, rangeStart + PORT_RANGE_SIZE - 1),
     host: '127.0.0.1',
   });
   return {PORT: String(port), PUBLIC_URL: `http://127.0.0.1:${port}`};
