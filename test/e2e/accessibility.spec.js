@@ -6,9 +6,10 @@ import {expect, test} from './support/fixtures.js';
 const SMALL_VIEWPORT = {width: 320, height: 568};
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
-/** Waits for `readyText`, so that axe checks the content and not a skeleton. */
+/** Runs axe once `readyText` is visible and no section is still a skeleton. */
 async function expectNoViolations(phone, readyText) {
   await expect(phone.getText(readyText).first()).toBeVisible();
+  await expect(phone.getByRole('progressbar', 'Loading')).toHaveCount(0);
   const {violations} = await new AxeBuilder({page: phone.page})
     // The app has no frames, and this mode saves opening a page for each run.
     .setLegacyMode()

@@ -69,7 +69,7 @@ describe('links', () => {
     await openFragrancePicker();
     await receivePostLink();
     await expectRole('heading', 'Post');
-    expect(screen.queryByLabelText('Choose a fragrance')).toBeNull();
+    expect(screen.queryByLabelText('Choose a fragrance')).not.toBeOnTheScreen();
   });
 });
 
@@ -78,7 +78,7 @@ describe('overlays', () => {
     await renderApp(reader);
     await openFragrancePicker();
     await waitFor(() =>
-      expect(screen.queryByLabelText('Post text')).toBeNull(),
+      expect(screen.queryByLabelText('Post text')).not.toBeOnTheScreen(),
     );
     await tapButton('Back');
     await expectLabel('Post text');

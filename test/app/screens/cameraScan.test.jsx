@@ -61,7 +61,7 @@ test('candidates that rest on the house alone have no best match', async () => {
   await openScan();
   await tapButton('Take photo');
   await expectRole('heading', 'Looks like Creed');
-  expect(screen.queryByText('Best match')).toBeNull();
+  expect(screen.queryByText('Best match')).not.toBeOnTheScreen();
 });
 
 test('after no match, a manual search spends no scan', async () => {
@@ -131,6 +131,8 @@ test('with photo access denied, only the camera is offered', async () => {
   await openScan();
   await expectRole('button', 'Take photo');
   await waitFor(() =>
-    expect(screen.queryByRole('button', {name: 'Choose photo'})).toBeNull(),
+    expect(
+      screen.queryByRole('button', {name: 'Choose photo'}),
+    ).not.toBeOnTheScreen(),
   );
 });

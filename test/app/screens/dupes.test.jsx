@@ -35,7 +35,7 @@ test('a free member sees three results without match or savings', async () => {
   await renderAt(RESULTS_PATH);
   await expectText('1 more match');
   await expectTextCount(/^Shares /, 3);
-  expect(screen.queryByText(/% match|^Save /)).toBeNull();
+  expect(screen.queryByText(/% match|^Save /)).not.toBeOnTheScreen();
 });
 
 test('a Pro member sees every result with match and savings', async () => {
@@ -95,7 +95,7 @@ test('a comparison shows the savings to a Pro member', async () => {
 test('a comparison offers Pro in place of the figures to a free member', async () => {
   await renderAt(COMPARISON_PATH);
   await expectText('How close is it?');
-  expect(screen.queryByText(/^\d+%$/)).toBeNull();
+  expect(screen.queryByText(/^\d+%$/)).not.toBeOnTheScreen();
 });
 
 test('a link to an unlisted comparison leads to the results', async () => {

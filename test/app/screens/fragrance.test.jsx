@@ -51,7 +51,7 @@ test('an alternative links to the fragrance that it resembles', async () => {
 test('a free member sees only the count of known alternatives', async () => {
   await renderApp(member, AVENTUS_PATH);
   await expectText('2 known alternatives');
-  expect(screen.queryByText('Explorer EDP')).toBeNull();
+  expect(screen.queryByText('Explorer EDP')).not.toBeOnTheScreen();
 });
 
 test('a Pro member sees the known alternatives', async () => {
@@ -79,7 +79,7 @@ test('a candle has no Find dupes button', async () => {
   });
   await renderApp(member, AVENTUS_PATH);
   await expectText('$495.00 per 100 g');
-  expect(screen.queryByText('Find dupes')).toBeNull();
+  expect(screen.queryByText('Find dupes')).not.toBeOnTheScreen();
 });
 
 test('an unknown fragrance says that it may have been removed', async () => {

@@ -49,7 +49,7 @@ describe('Paywall', () => {
     );
     await renderApp(member, 'pro');
     await expectText('$39.99 a year, starting today');
-    expect(screen.queryByText(/trial/)).toBeNull();
+    expect(screen.queryByText(/trial/)).not.toBeOnTheScreen();
   });
 
   test('buys the chosen plan and goes back', async () => {

@@ -105,7 +105,9 @@ describe('a profile', () => {
   test('has no Bookmarks tab for a visitor', async () => {
     await renderApp(reader, 'members/oud_fan');
     await expectRole('tab', 'Reposts');
-    expect(screen.queryByRole('tab', {name: 'Bookmarks'})).toBeNull();
+    expect(
+      screen.queryByRole('tab', {name: 'Bookmarks'}),
+    ).not.toBeOnTheScreen();
   });
 });
 
@@ -119,7 +121,7 @@ describe('the Composer', () => {
     await tapButton('Add photos');
     await expectText('Open Settings');
     expect(screen.getByText('Take a photo')).toBeOnTheScreen();
-    expect(screen.queryByText('Choose from library')).toBeNull();
+    expect(screen.queryByText('Choose from library')).not.toBeOnTheScreen();
   });
 
   test('counts the SOTD tag toward the 500 characters', async () => {
@@ -163,7 +165,7 @@ describe('search', () => {
   test('finds a fragrance', async () => {
     await searchFor('aventus', 'fragrances');
     await expectText('Aventus EDP');
-    expect(screen.queryByText('Sauvage EDT')).toBeNull();
+    expect(screen.queryByText('Sauvage EDT')).not.toBeOnTheScreen();
   });
 
   test('switches to People for an @handle', async () => {

@@ -298,7 +298,7 @@ describe('with Pro', () => {
     fakeApi.state.users.at(-1).pro.active = false;
     await renderApp(member, `bottles/${bottles[10].id}`);
     await expectText(/You can still export this one/);
-    expect(screen.queryByLabelText('Edit bottle')).toBeNull();
+    expect(screen.queryByLabelText('Edit bottle')).not.toBeOnTheScreen();
   });
 });
 
