@@ -1,5 +1,5 @@
-import {sendRequest} from './client';
+import {sendRequestWithToken} from './client';
 
 export function requestAccountDeletion() {
-  return sendRequest({method: 'DELETE', url: '/me'});
+  return sendRequestWithToken({method: 'DELETE', url: '/me'});
 }

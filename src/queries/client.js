@@ -87,7 +87,7 @@ export async function sendRequest(config) {
   return unwrapResponse(response);
 }
 
-/** As `sendRequest`, with the `token` of a session that has ended on this phone. */
-export async function sendRequestWithToken(config, token) {
+/** As `sendRequest`, for a `token` whose session has ended, or may end before the response. */
+export async function sendRequestWithToken(config, token = sessionToken) {
   return unwrapResponse(await fetchResponse(config, token));
 }

@@ -34,11 +34,18 @@ function buildNewPost({attachments, mediaIdsByUri, ...draft}) {
 
 // A new post may rank low, but its author expects to see it first.
 function prependToForYou(postId) {
-  return feedsApi.util.updateQueryData('listFeed', FOR_YOU_FEED, ({pages}) => {
-    if (!pages.some(page => page.items.includes(postId))) {
-      pages[0].items.unshift(postId);
-    }
-  });
+  const {getRunningQueryThunk, updateQueryData} = feedsApi.util;
+  return async dispatch => {
+    // A response in flight would overwrite the update.
+    await dispatch(getRunningQueryThunk('listFeed', FOR_YOU_FEED));
+    dispatch(
+      updateQueryData('listFeed', FOR_YOU_FEED, ({pages}) => {
+        if (!pages.some(page => page.items.includes(postId))) {
+          pages[0].items.unshift(postId);
+        }
+      }),
+    );
+  };
 }
 
 function hasSameContent(post, newPost) {

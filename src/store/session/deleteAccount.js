@@ -1,12 +1,16 @@
 import {requestAccountDeletion} from '../../queries/accountDeletion';
 import {toastShown} from '../toast/slice';
-import {deletionRequested, sessionEnded} from './slice';
+import {deletionRequested, selectUserId, sessionEnded} from './slice';
 
 export function deleteAccount() {
-  return async dispatch => {
+  return async (dispatch, getState) => {
+    const userId = selectUserId(getState());
     dispatch(deletionRequested());
     await requestAccountDeletion();
-    dispatch(sessionEnded({reason: 'deletion'}));
+    // Another request's 401 may already have ended the session.
+    if (selectUserId(getState()) === userId) {
+      dispatch(sessionEnded({reason: 'deletion'}));
+    }
     dispatch(toastShown({message: 'Your account has been deleted.'}));
   };
 }

@@ -11,11 +11,14 @@ import {RefreshControl} from 'react-native';
 import {getMemberKey, readJson} from '../../../src/store/storage';
 import {createError} from '../../fakeApi/errors';
 import {
+  deferRequests,
   device,
+  expectText,
   fakeApi,
   fillField,
   renderApp,
   tapButton,
+  waitForRequest,
 } from '../support/renderApp';
 
 const FIRST_PAGE_REQUEST = 'GET /feeds/for-you';
@@ -26,16 +29,6 @@ let member;
 beforeEach(async () => {
   member = await fakeApi.createMember();
 });
-
-/** Suspends requests equal to `deferredLine` until the result's `resolve` or `reject`. */
-function deferRequests(deferredLine) {
-  const deferred = {};
-  const promise = new Promise((resolve, reject) =>
-    Object.assign(deferred, {resolve, reject}),
-  );
-  fakeApi.intercept(requestLine => requestLine === deferredLine && promise);
-  return deferred;
-}
 
 function failRequests(failedLine) {
   fakeApi.intercept(requestLine => {
@@ -67,7 +60,7 @@ describe('a feed of two pages', () => {
         'feeds.for-you',
       ),
     );
-    await waitForRequestCount(SECOND_PAGE_REQUEST, 1);
+    await waitForRequest(SECOND_PAGE_REQUEST);
     cleanup();
 
     const firstPage = deferRequests(FIRST_PAGE_REQUEST);
@@ -97,7 +90,7 @@ describe('the Composer', () => {
     await tapButton('New post');
     await fillField('Post text', 'Vetiver weather');
     await tapButton(/^Post$/);
-    await waitForRequestCount('POST /posts', 1);
+    await waitForRequest('POST /posts');
     await tapButton('Close');
     await screen.findByRole('button', {name: 'New post'});
     creation.reject(createError(503, 'unavailable', 'Try again in a moment.'));
@@ -120,11 +113,27 @@ describe('the Composer', () => {
       isOpened: true,
       url: buildAppLink('tag', 'oud'),
     });
-    await screen.findByText('No posts with this tag yet');
+    await expectText('No posts with this tag yet');
     creation.resolve();
-    await screen.findByText('Posted');
+    await expectText('Posted');
     await waitForRequestCount('GET /tags/oud/posts', 2);
     expect(screen.getByText('No posts with this tag yet')).toBeOnTheScreen();
+  });
+
+  test('puts its post first in a For you feed that was still loading', async () => {
+    for (let index = 0; index < PAGE_SIZE; index++) {
+      const post = await member.createPost(`Liked ${index}`);
+      await member.put(`/posts/${post.id}/like`);
+    }
+    const firstPage = deferRequests(FIRST_PAGE_REQUEST);
+    await renderApp(member);
+    await tapButton('New post');
+    await fillField('Post text', 'Vetiver weather');
+    await tapButton(/^Post$/);
+    await expectText('Posted');
+    deferRequests(SECOND_PAGE_REQUEST);
+    firstPage.resolve();
+    await expectText('Vetiver weather');
   });
 
   test('saves no prefilled tag when it is closed without an edit', async () => {
@@ -156,7 +165,7 @@ describe('the Composer', () => {
     await tapButton('Write the first');
     await screen.findByDisplayValue('#oud');
     await tapButton(/^Post$/);
-    await screen.findByText('Posted');
+    await expectText('Posted');
     expect(fakeApi.state.posts[0].tags).toEqual(['oud']);
   });
 });
@@ -165,20 +174,20 @@ test('a session that expires while a document is open returns to sign-in', async
   const unreadCount = deferRequests('GET /notifications/unread-count');
   await renderApp(member, 'settings');
   await tapButton('Community policy');
-  await screen.findByText('Write to us');
+  await expectText('Write to us');
   unreadCount.reject(createError(401, 'unauthorized', 'Sign in to continue.'));
-  expect(await screen.findByText('Send me a code')).toBeOnTheScreen();
+  await expectText('Send me a code');
 });
 
 test('Explore keeps its fragrances when a refresh fails', async () => {
   await renderApp(member, 'explore');
-  await waitForRequestCount('GET /popular-fragrances?tier=designer', 1);
+  await waitForRequest('GET /popular-fragrances?tier=designer');
   await waitFor(() =>
     expect(screen.queryAllByLabelText('Loading')).toHaveLength(0),
   );
   failRequests('GET /popular-fragrances?tier=designer');
   fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
-  await screen.findByText('Try again in a moment.');
+  await expectText('Try again in a moment.');
   expect(screen.getByText('Designer favourites')).toBeOnTheScreen();
 });
 
@@ -186,9 +195,23 @@ test('a failed search drops the results of the previous text', async () => {
   await renderApp(member);
   await tapButton('Search');
   await fillField('Search Spritzfolk', `@${member.handle}`);
-  await screen.findByText(`@${member.handle}`);
+  await expectText(`@${member.handle}`);
   failRequests('GET /search?type=people&q=other');
   await fillField('Search Spritzfolk', 'other');
-  await screen.findByText('That didn’t load');
+  await expectText('That didn’t load');
   expect(screen.queryByText(`@${member.handle}`)).not.toBeOnTheScreen();
+});
+
+test('a deletion is confirmed even if another request ends the session first', async () => {
+  const unreadCount = deferRequests('GET /notifications/unread-count');
+  await renderApp(member, 'settings');
+  await waitForRequest('GET /notifications/unread-count');
+  const deletion = deferRequests('DELETE /me');
+  await tapButton('Delete account');
+  await tapButton('Delete my account');
+  await tapButton('Delete for good');
+  unreadCount.reject(createError(401, 'unauthorized', 'Sign in to continue.'));
+  await expectText('Send me a code');
+  deletion.resolve();
+  await expectText('Your account has been deleted.');
 });
