@@ -183,7 +183,7 @@ test('Explore keeps its fragrances when a refresh fails', async () => {
   await renderApp(member, 'explore');
   await waitForRequest('GET /popular-fragrances?tier=designer');
   await waitFor(() =>
-    expect(screen.queryAllByLabelText('Loading')).toHaveLength(0),
+    expect(screen.queryAllByLabelText('Loading').length).toBe(0),
   );
   failRequests('GET /popular-fragrances?tier=designer');
   fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
