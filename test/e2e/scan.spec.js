@@ -7,6 +7,9 @@ test('acceptance check 6: free scan limit', async ({server, openPhone}) => {
   const member = await server.createMember();
   await setScansUsed(server.db, member, FREE_SCAN_LIMIT - 1);
   const buffer = await drawLabel(['SAUVAGE', 'ELIXIR', 'Dior', '60 ml']);
+  // Loads the OCR models, which could outlast the app's request timeout on a
+  // busy machine. An unconfirmed scan is not counted.
+  await member.upload('/scans', buffer);
   const phone = await openPhone(member);
 
   await phone.tapTab('Scan');

@@ -25,6 +25,10 @@ const ROUTE_GROUPS = [
   registerVaultImportRoutes,
 ];
 
+function formatRequestLine({method, url}) {
+  return `${method} ${url.replace('/v1', '')}`;
+}
+
 /**
  * The in-memory API of the screen tests. It has the shape of `startTestServer`,
  * and test/server/contract runs the same tests against both.
@@ -38,12 +42,13 @@ export async function startFakeApi() {
     fragrances: structuredClone(FRAGRANCES),
   };
   const requests = [];
+  const completedRequests = [];
   let interceptor = null;
 
   const app = Fastify({forceCloseConnections: true});
   app.addContentTypeParser('*', {parseAs: 'buffer'}, async () => ({}));
   app.addHook('onRequest', async request => {
-    const requestLine = `${request.method} ${request.url.replace('/v1', '')}`;
+    const requestLine = formatRequestLine(request);
     requests.push(requestLine);
     await interceptor?.(requestLine, request);
     request.viewer = state.users.find(
@@ -52,6 +57,9 @@ export async function startFakeApi() {
     if (!request.viewer && request.routeOptions.config.access !== 'public') {
       throw createError(401, 'unauthorized', 'Sign in to continue.');
     }
+  });
+  app.addHook('onResponse', async request => {
+    completedRequests.push(formatRequestLine(request));
   });
   for (const registerRoutes of ROUTE_GROUPS) {
     app.register(async instance => registerRoutes(instance, state), {
@@ -86,6 +94,8 @@ export async function startFakeApi() {
     mailbox,
     /** Each request so far, as "METHOD /path". */
     requests,
+    /** Those whose response has been sent. */
+    completedRequests,
     guest: createApiClient(url),
     createMember,
     /** `callback(requestLine, request)` may throw or delay to simulate a fault. */

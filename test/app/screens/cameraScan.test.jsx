@@ -8,6 +8,7 @@ import {
   device,
   expectRole,
   expectText,
+  failRequests,
   fakeApi,
   fillField,
   renderApp,
@@ -78,11 +79,10 @@ test('after no match, a manual search spends no scan', async () => {
 
 test('a failed scan is retried with the same photo', async () => {
   await openScan();
-  fakeApi.intercept(requestLine => {
-    if (requestLine === 'POST /scans') {
-      throw createError(503, 'scan_busy', 'Try again in a moment.');
-    }
-  });
+  failRequests(
+    'POST /scans',
+    createError(503, 'scan_busy', 'Try again in a moment.'),
+  );
   await tapButton('Take photo');
   await expectText('Try again in a moment.');
   fakeApi.intercept(null);

@@ -6,6 +6,7 @@ import {addBottle} from '../../support/vault';
 import {
   device,
   expectText,
+  failRequests,
   fakeApi,
   renderApp,
   tapButton,
@@ -22,14 +23,6 @@ async function openDeleteAccount(memberFields) {
 async function confirmDeletion() {
   await tapButton('Delete my account');
   await tapButton('Delete for good');
-}
-
-function refuseDeletion(error) {
-  fakeApi.intercept(requestLine => {
-    if (requestLine === 'DELETE /me') {
-      throw error;
-    }
-  });
 }
 
 function expectEmptyStorage() {
@@ -51,14 +44,20 @@ test('deletion clears the phone’s storage', async () => {
 
 test('storage is also cleared when a 401 ends the session first', async () => {
   await openDeleteAccount();
-  refuseDeletion(createError(401, 'unauthorized', 'Sign in to continue.'));
+  failRequests(
+    'DELETE /me',
+    createError(401, 'unauthorized', 'Sign in to continue.'),
+  );
   await confirmDeletion();
   await expectEmptyStorage();
 });
 
 test('a failed deletion shows the error and can be tried again', async () => {
   await openDeleteAccount();
-  refuseDeletion(createError(503, 'unavailable', 'Try again soon.'));
+  failRequests(
+    'DELETE /me',
+    createError(503, 'unavailable', 'Try again soon.'),
+  );
   await confirmDeletion();
   await expectText('Try again soon.');
   expect(screen.getByRole('button', {name: 'Delete for good'})).toBeEnabled();

@@ -11,7 +11,6 @@ import {
   renderApp,
   tap,
   tapButton,
-  waitForRequest,
 } from '../support/renderApp';
 
 let author, reader, post;
@@ -32,10 +31,8 @@ test('an empty Following feed links to Explore', async () => {
 
 test('a failed like rolls back and says so', async () => {
   await renderApp(reader);
-  const likeRequestLine = `PUT /posts/${post.id}/like`;
-  const likeRequest = deferRequests(likeRequestLine);
+  const likeRequest = deferRequests(`PUT /posts/${post.id}/like`);
   await tapButton('Like, 0 likes');
-  await waitForRequest(likeRequestLine);
   await expectRole('button', 'Unlike, 1 like');
 
   likeRequest.reject(createError(503, 'unavailable', 'Try again in a moment.'));
@@ -86,7 +83,7 @@ test('Explore loads on a retry after a server error', async () => {
     // Trending shows the error, so it fails last: a retry skips a pending query.
     if (requestLine.includes('trending')) {
       await waitUntil(() =>
-        fakeApi.requests.some(line => line.includes('suggested')),
+        fakeApi.completedRequests.some(line => line.includes('suggested')),
       );
     }
     if (/trending|suggested/.test(requestLine)) {

@@ -13,7 +13,9 @@ import {createError} from '../../fakeApi/errors';
 import {
   deferRequests,
   device,
+  expectRole,
   expectText,
+  failRequests,
   fakeApi,
   fillField,
   renderApp,
@@ -29,14 +31,6 @@ let member;
 beforeEach(async () => {
   member = await fakeApi.createMember();
 });
-
-function failRequests(failedLine) {
-  fakeApi.intercept(requestLine => {
-    if (requestLine === failedLine) {
-      throw createError(503, 'unavailable', 'Try again in a moment.');
-    }
-  });
-}
 
 function countRequests(requestLine) {
   return fakeApi.requests.filter(line => line === requestLine).length;
@@ -92,7 +86,7 @@ describe('the Composer', () => {
     await tapButton(/^Post$/);
     await waitForRequest('POST /posts');
     await tapButton('Close');
-    await screen.findByRole('button', {name: 'New post'});
+    await expectRole('button', 'New post');
     creation.reject(createError(503, 'unavailable', 'Try again in a moment.'));
 
     await tapButton('Open draft');

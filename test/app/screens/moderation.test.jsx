@@ -5,6 +5,7 @@ import {signIn} from '../../../dev/server/apiClient';
 import {createError} from '../../fakeApi/errors';
 import {
   expectText,
+  failRequests,
   fakeApi,
   fillField,
   fireByLabel,
@@ -45,11 +46,10 @@ describe('reporting', () => {
 
   test('a failed report keeps the sheet and its reason', async () => {
     await chooseReportReason();
-    fakeApi.intercept(requestLine => {
-      if (requestLine === 'POST /reports') {
-        throw createError(429, 'rate_limited', 'Try again in an hour.');
-      }
-    });
+    failRequests(
+      'POST /reports',
+      createError(429, 'rate_limited', 'Try again in an hour.'),
+    );
     await tapButton('Send report');
     await expectText('Try again in an hour.');
     expect(

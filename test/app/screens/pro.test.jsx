@@ -2,10 +2,10 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 
 import {PLANS} from '../../../dev/server/storeEvents';
-import {createError} from '../../fakeApi/errors';
 import {
   device,
   expectText,
+  failRequests,
   fakeApi,
   renderApp,
   tap,
@@ -20,14 +20,6 @@ beforeEach(async () => {
   member = await fakeApi.createMember();
   [user] = fakeApi.state.users;
 });
-
-function failRequests(failingRequestLine) {
-  fakeApi.intercept(requestLine => {
-    if (requestLine === failingRequestLine) {
-      throw createError(503, 'unavailable', 'Unavailable.');
-    }
-  });
-}
 
 describe('Paywall', () => {
   test('states the charge and its renewal before the trial starts', async () => {

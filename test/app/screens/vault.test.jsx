@@ -1,7 +1,6 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {DeviceEventEmitter, Platform} from 'react-native';
 
-import {createError} from '../../fakeApi/errors';
 import {
   addBottle,
   addBottles,
@@ -14,6 +13,7 @@ import {
   expectLabel,
   expectRole,
   expectText,
+  failRequests,
   fakeApi,
   fillField,
   renderApp,
@@ -47,14 +47,6 @@ function expectShelf(names) {
         .map(text => text.props.children),
     ).toEqual(names),
   );
-}
-
-function failVaultWrites() {
-  fakeApi.intercept(requestLine => {
-    if (requestLine === 'POST /vault/writes') {
-      throw createError(503, 'unavailable', 'Try again in a moment.');
-    }
-  });
 }
 
 async function pickAventus() {
@@ -200,7 +192,7 @@ test('a bottle that the server refuses stays visible, and can be retried', async
 test('sign-out warns of unsynced changes', async () => {
   await addBottle(member);
   await renderApp(member, 'vault');
-  failVaultWrites();
+  failRequests('POST /vault/writes');
   await tapButton('Log wear: Aventus EDP');
   await expectText('1 change saved on this phone, waiting to sync.');
   await tapBottomTab('Profile');

@@ -11,6 +11,7 @@ import {Linking} from 'react-native';
 import App from '../../../App';
 import {SESSION_KEY} from '../../../src/store/session/saga';
 import {storage, writeJson} from '../../../src/store/storage';
+import {createError} from '../../fakeApi/errors';
 import {startFakeApi} from '../../fakeApi/start';
 import {createTestDevice} from './testDevice';
 
@@ -112,12 +113,25 @@ export function expectTextCount(text, expectedCount) {
   );
 }
 
+export function failRequests(
+  failedLine,
+  error = createError(503, 'unavailable', 'Try again in a moment.'),
+) {
+  fakeApi.intercept(requestLine => {
+    if (requestLine === failedLine) {
+      throw error;
+    }
+  });
+}
+
 /** Suspends requests equal to `deferredLine` until the result's `resolve` or `reject`. */
 export function deferRequests(deferredLine) {
   const deferred = {};
   const promise = new Promise((resolve, reject) =>
     Object.assign(deferred, {resolve, reject}),
   );
+  // A rejection before the first request arrives would otherwise be unhandled.
+  promise.catch(() => {});
   fakeApi.intercept(requestLine => requestLine === deferredLine && promise);
   return deferred;
 }
